@@ -1,0 +1,10 @@
+/** The container app's screens that the extension leads to. */
+export type AppPlace = 'upgrade' | 'account';
+
+/** Leaves the current screen. An iOS extension can only do so through the container app. */
+export interface Opener {
+  /** Opens https addresses, and those of our own server. */
+  openUrl(url: string): Promise<void>;
+  openSettings(): Promise<void>;
+  openApp(place: AppPlace): Promise<void>;
+}

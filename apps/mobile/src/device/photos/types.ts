@@ -1,0 +1,14 @@
+/** A JPEG on the device. Its uri outlives the process, so that a saved draft keeps its photo. */
+export interface Photo {
+  uri: string;
+  width: number;
+  height: number;
+}
+
+export interface Photos {
+  /** Gives it upright, downscaled and re-encoded within `LIMITS`, or null if none was chosen. */
+  pick(): Promise<Photo | null>;
+  readBytes(uri: string): Promise<ArrayBuffer>;
+  /** Removes the device's copy. */
+  discard(uri: string): Promise<void>;
+}

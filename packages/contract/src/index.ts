@@ -1,0 +1,10 @@
+export * from './brand';
+export * from './cards';
+export * from './errors';
+export * from './limits';
+export * from './location';
+export * from './models';
+export * from './quota';
+export * from './text';
+// Types only: the schemas themselves would bring zod into the phone's bundle.
+export type * from './schemas';

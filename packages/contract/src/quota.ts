@@ -1,0 +1,24 @@
+import { DAY_MS } from './limits';
+
+/** A count over a rolling 24 hours, which start at the first thing counted. */
+export interface DayCount {
+  windowStart: number | null;
+  used: number;
+}
+
+/** The count as it stands at `now`: empty once its 24 hours have passed. */
+export function countAt(count: DayCount, now: number): DayCount {
+  const isOpen = count.windowStart !== null && now < count.windowStart + DAY_MS;
+  return isOpen ? count : { windowStart: null, used: 0 };
+}
+
+export function countOneMore(count: DayCount, now: number): DayCount {
+  const { windowStart, used } = countAt(count, now);
+  return { windowStart: windowStart ?? now, used: used + 1 };
+}
+
+/** When the count empties, or null if it is empty. */
+export function resetTime(count: DayCount, now: number): number | null {
+  const { windowStart } = countAt(count, now);
+  return windowStart === null ? null : windowStart + DAY_MS;
+}

@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import { timeField } from './fields';
+
+const storeField = z.enum(['apple', 'google', 'test']);
+
+export const subscriptionSchema = z
+  .object({
+    store: storeField,
+    status: z.enum(['active', 'past_due', 'canceled']),
+    autoRenew: z.boolean(),
+    currentPeriodEnd: timeField,
+  })
+  .meta({ id: 'Subscription' });
+
+export const offerSchema = z
+  .object({
+    benefits: z.array(z.string()),
+    price: z.string().describe('For one month, such as $9.99'),
+    productId: z.string(),
+    accountToken: z.string().describe('A uuid that the store echoes with the purchase'),
+    stores: z.array(storeField).describe('The stores that this server sells through'),
+    termsUrl: z.url(),
+    privacyUrl: z.url(),
+  })
+  .meta({ id: 'Offer' });
+
+export const purchaseSchema = z.object({
+  store: storeField,
+  proof: z.string().min(1).max(32_000),
+});
+
+export type Store = z.infer<typeof storeField>;
+export type Subscription = z.infer<typeof subscriptionSchema>;
+export type Offer = z.infer<typeof offerSchema>;
+export type Purchase = z.infer<typeof purchaseSchema>;

@@ -1,0 +1,61 @@
+import { z } from 'zod';
+import { SHARE_TOKEN } from '../cards';
+import { ERROR_STATUS, type ErrorCode } from '../errors';
+import { MODEL_IDS } from '../models';
+import { countCharacters, isBlank, tidyText } from '../text';
+
+/** Text that a person typed, tidied and then limited in code points. */
+export function typedText(maxCharacters: number): z.ZodString {
+  return z
+    .string()
+    .overwrite(tidyText)
+    .refine(text => text.length <= maxCharacters || countCharacters(text) <= maxCharacters, {
+      error: `must be at most ${maxCharacters} characters`,
+    })
+    .meta({ maxLength: maxCharacters });
+}
+
+export function requiredText(maxCharacters: number): z.ZodString {
+  return typedText(maxCharacters)
+    .refine(text => !isBlank(text), { error: 'must not be empty' })
+    .meta({ minLength: 1, maxLength: maxCharacters });
+}
+
+// Making a formatter costs more than the rest of a request, and there are only some 600 zones.
+const knownZones = new Set<string>();
+
+function isTimeZone(timeZone: string): boolean {
+  const key = timeZone.toLowerCase();
+  if (knownZones.has(key)) return true;
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+  } catch {
+    return false;
+  }
+  knownZones.add(key);
+  return true;
+}
+
+export const timezoneField = z
+  .string()
+  .refine(isTimeZone, { error: 'must be an IANA time zone, such as Europe/Paris' })
+  .meta({ example: 'Europe/Paris' });
+
+export const timeField = z.iso.datetime();
+export const modelField = z.enum(MODEL_IDS);
+/** iOS prints a uuid in capitals. */
+export const requestIdField = z.guid({ error: 'must be a uuid' }).toLowerCase();
+export const mediaKeyField = z.string().min(1).max(100);
+export const shareTokenField = z.string().regex(SHARE_TOKEN, { error: 'must be a share token' });
+
+export const errorSchema = z
+  .object({
+    error: z.object({
+      code: z.enum(Object.keys(ERROR_STATUS) as ErrorCode[]),
+      message: z.string(),
+      resetAt: timeField.optional(),
+    }),
+  })
+  .meta({ id: 'Error' });
+
+export type ErrorBody = z.infer<typeof errorSchema>;

@@ -1,0 +1,113 @@
+import { z } from 'zod';
+import { FAILURE_CODES } from '../errors';
+import { LIMITS } from '../limits';
+import { REQUEST_KINDS } from '../models';
+import {
+  mediaKeyField,
+  modelField,
+  requestIdField,
+  requiredText,
+  shareTokenField,
+  timeField,
+  timezoneField,
+  typedText,
+} from './fields';
+
+const captionPositionField = z.enum(['top', 'bottom']);
+
+export const modelListSchema = z
+  .object({
+    demo: z.boolean(),
+    models: z.array(
+      z.object({
+        id: modelField,
+        label: z.string(),
+        description: z.string(),
+        group: z.enum(['text', 'image']),
+        available: z.boolean(),
+        provider: z.string().describe('The company that receives the request, such as OpenAI'),
+      })
+    ),
+  })
+  .meta({ id: 'ModelList' });
+
+export const newRequestSchema = z
+  .object({
+    id: requestIdField.nullish().describe('The idempotency key'),
+    model: modelField,
+    prompt: requiredText(LIMITS.promptCharacters),
+    caption: typedText(LIMITS.captionCharacters).nullish(),
+    captionPosition: captionPositionField.nullish(),
+    inputImageKey: mediaKeyField.nullish(),
+    location: z
+      .object({
+        lat: z.number().min(-90).max(90),
+        lng: z.number().min(-180).max(180),
+        accuracyM: z.number().min(0).max(40_000_000),
+      })
+      .nullish(),
+    timezone: timezoneField.nullish(),
+    followUpCard: shareTokenField.nullish(),
+    followUpRequest: requestIdField.nullish(),
+  })
+  .meta({ id: 'NewRequest' });
+
+export const sourceSchema = z
+  .object({ index: z.int(), title: z.string(), url: z.url(), domain: z.string() })
+  .meta({ id: 'Source' });
+
+export const responseSchema = z
+  .object({
+    text: z.string().nullable(),
+    imageUrl: z.url().nullable(),
+    thumbnailUrl: z.url().nullable(),
+    imageWidth: z.int().nullable(),
+    imageHeight: z.int().nullable(),
+    sources: z.array(sourceSchema),
+  })
+  .meta({ id: 'Response' });
+
+export const draftSchema = z.object({
+  cursor: z.int().describe('Pass it back as `after`'),
+  from: z.int().describe('`text` replaces the draft from this UTF-16 offset on'),
+  text: z.string(),
+});
+
+export const requestSchema = z
+  .object({
+    id: z.string(),
+    model: modelField,
+    modelLabel: z.string(),
+    demo: z.boolean().describe('A stand-in answered, not a model'),
+    kind: z.enum(REQUEST_KINDS),
+    prompt: z.string(),
+    caption: z.string().nullable(),
+    captionPosition: captionPositionField.nullable(),
+    usedLocation: z.boolean(),
+    status: z.enum(['queued', 'running', 'done', 'failed', 'cancelled']),
+    errorCode: z.enum(FAILURE_CODES).nullable(),
+    createdAt: timeField,
+    finishedAt: timeField.nullable(),
+    draft: draftSchema.nullable(),
+    response: responseSchema.nullable(),
+    shareTokens: z.array(z.string()).describe('Its cards that are still shared'),
+  })
+  .meta({ id: 'Request' });
+
+export const historyPageSchema = z
+  .object({ items: z.array(requestSchema), nextCursor: z.string().nullable() })
+  .meta({ id: 'HistoryPage' });
+
+export const uploadSchema = z.object({ key: z.string() }).meta({ id: 'Upload' });
+
+export type CaptionPosition = z.infer<typeof captionPositionField>;
+export type ModelList = z.infer<typeof modelListSchema>;
+export type ModelInfo = ModelList['models'][number];
+export type NewRequest = z.infer<typeof newRequestSchema>;
+export type Source = z.infer<typeof sourceSchema>;
+/** The API's Response and Request, named so that they do not shadow fetch's. */
+export type AskResponse = z.infer<typeof responseSchema>;
+export type AskRequest = z.infer<typeof requestSchema>;
+export type RequestStatus = AskRequest['status'];
+export type DraftUpdate = z.infer<typeof draftSchema>;
+export type HistoryPage = z.infer<typeof historyPageSchema>;

@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { subscriptionSchema } from './billing';
+import { modelField, timeField, timezoneField } from './fields';
+
+export const newSessionSchema = z.object({ timezone: timezoneField.nullish() });
+
+export const sessionSchema = z
+  .object({ userId: z.string(), token: z.string() })
+  .meta({ id: 'Session' });
+
+export const meSchema = z
+  .object({
+    id: z.string(),
+    plan: z.enum(['free', 'pro']),
+    proUntil: timeField.nullable(),
+    subscription: subscriptionSchema.nullable(),
+    timezone: z.string(),
+    locationConsent: z.boolean(),
+    aiConsent: z.boolean(),
+    quota: z.object({
+      used: z.int(),
+      limit: z.int().nullable(),
+      remaining: z.int().nullable(),
+      resetAt: timeField.nullable().describe('Null until a request has been counted'),
+    }),
+  })
+  .meta({ id: 'Me' });
+
+export const meChangeSchema = z.object({
+  timezone: timezoneField.optional(),
+  locationConsent: z.boolean().optional(),
+  aiConsent: z.boolean().optional(),
+});
+
+export const usageEventSchema = z.object({
+  type: z.enum(['send', 'upgrade_view']),
+  model: modelField.nullish(),
+});
+
+export type Session = z.infer<typeof sessionSchema>;
+export type Me = z.infer<typeof meSchema>;
+export type MeChange = z.infer<typeof meChangeSchema>;
+export type UsageEvent = z.infer<typeof usageEventSchema>;
