@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import type { IconName } from './icons';
+import { Text } from './Text';
+import { RADIUS, SPACE, TARGET, TONES, useTheme, type Tone } from './theme';
+
+export interface Action {
+  label: string;
+  onPress: () => void;
+}
+
+interface BannerProps {
+  title: string;
+  detail?: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: Action;
+}
+
+/** A notice that stays in the flow of a screen until its cause has gone. */
+export function Banner({
+  title,
+  detail,
+  tone = 'neutral',
+  icon,
+  action,
+}: BannerProps): ReactElement {
+  const { colors, fontScale } = useTheme();
+  const { ground, ink } = TONES[tone];
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : 'status'}
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: colors[ground] }]}
+    >
+      <View style={[styles.message, { flexBasis: 150 * fontScale }]}>
+        {icon && <Icon name={icon} size={20} color={ink} />}
+        <View style={styles.words}>
+          <Text variant="noteStrong" color={ink}>
+            {title}
+          </Text>
+          {detail && <Text variant="note">{detail}</Text>}
+        </View>
+      </View>
+      {action && <Button small variant="plain" {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    borderRadius: RADIUS.control,
+  },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    minHeight: TARGET,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+  },
+  words: { flex: 1 },
+});

@@ -1,0 +1,46 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+
+interface ConfirmSheetProps {
+  visible: boolean;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+  busy?: boolean;
+  onConfirm: () => void;
+  onClose: () => void;
+  /** Follows the message: a warning, or why the last try failed. */
+  children?: ReactNode;
+}
+
+/** A question with two answers. `Alert` shows nothing in an extension or a browser. */
+export function ConfirmSheet({
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  destructive,
+  busy,
+  onConfirm,
+  children,
+  ...sheet
+}: ConfirmSheetProps): ReactElement {
+  const variant = destructive ? 'danger' : 'filled';
+  return (
+    <Sheet
+      {...sheet}
+      footer={
+        <>
+          <Button label={confirmLabel} variant={variant} busy={busy} onPress={onConfirm} />
+          <Button label={cancelLabel} variant="plain" onPress={sheet.onClose} />
+        </>
+      }
+    >
+      <Text color="muted">{message}</Text>
+      {children}
+    </Sheet>
+  );
+}
