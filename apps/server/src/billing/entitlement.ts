@@ -1,0 +1,39 @@
+import type { Me, Subscription } from '@aside/contract';
+import type { Db } from '../storage/schema';
+import { standingAt, TERMS } from './plan';
+
+export interface Entitlement {
+  plan: Me['plan'];
+  proUntil: number | null;
+  subscription: Subscription | null;
+}
+
+/** The user's plan, by the subscription that grants longest or else the one that ended last. */
+export async function readEntitlement(
+  db: Db,
+  userId: string,
+  now: number,
+  isPublic: boolean
+): Promise<Entitlement> {
+  const rows = await db
+    .selectFrom('subscriptionHolders')
+    .innerJoin('subscriptions', 'id', 'subscriptionId')
+    .select(['store', ...TERMS])
+    .where('userId', '=', userId)
+    .where('isPublic', '=', Number(isPublic))
+    .execute();
+  const [best] = rows
+    .map(row => ({ ...row, ...standingAt(row, now) }))
+    .sort((a, b) => (b.proUntil ?? 0) - (a.proUntil ?? 0) || b.periodEnd - a.periodEnd);
+  if (!best) return { plan: 'free', proUntil: null, subscription: null };
+  return {
+    plan: best.proUntil === null ? 'free' : 'pro',
+    proUntil: best.proUntil,
+    subscription: {
+      store: best.store,
+      status: best.status,
+      autoRenew: best.autoRenew === 1 && best.status !== 'canceled',
+      currentPeriodEnd: new Date(best.periodEnd).toISOString(),
+    },
+  };
+}

@@ -1,0 +1,19 @@
+import type { Db } from '../storage/schema';
+
+/**
+ * For account deletion: unlinks the user, and leaves the sweep to stop renewal at Google Play.
+ * Apple has no such call.
+ */
+export async function releaseSubscriptions(trx: Db, userId: string, now: number): Promise<void> {
+  const held = trx
+    .selectFrom('subscriptionHolders')
+    .select('subscriptionId')
+    .where('userId', '=', userId);
+  await trx
+    .updateTable('subscriptions')
+    .set({ mustStopRenewal: 1, checkAt: now, failedChecks: 0 })
+    .where('store', '=', 'google')
+    .where('id', 'in', held)
+    .execute();
+  await trx.deleteFrom('subscriptionHolders').where('userId', '=', userId).execute();
+}

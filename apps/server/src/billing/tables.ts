@@ -1,0 +1,42 @@
+import type { Store } from '@aside/contract';
+import type { Snapshot } from '@aside/receipts';
+
+/** One subscription at a store. It outlives its users, so that a later Restore still finds it. */
+export interface SubscriptionRow {
+  /** A hash of what names it. Unlike `storeId`, it is safe to log. */
+  id: string;
+  /** Each mode sees only its own rows, as local mode trusts test billing and stand-ins. */
+  isPublic: number;
+  store: Store;
+  environment: Snapshot['environment'];
+  /** Apple's original transaction id or Google's purchase token. */
+  storeId: string;
+  status: Snapshot['status'];
+  autoRenew: number;
+  periodStart: number;
+  periodEnd: number;
+  paymentId: string | null;
+  asOf: number;
+  /** A JSON array of payment ids. Google can go on calling a refunded subscription active. */
+  refundedPayments: string;
+  /** The id of the subscription that took this one's place and its users. */
+  replacedBy: string | null;
+  /** A deleted account asked for it, and the store has not yet confirmed it. */
+  mustStopRenewal: number;
+  /** When to ask the store again, or null if there is nothing left to learn. */
+  checkAt: number | null;
+  failedChecks: number;
+  evictionWindowStart: number | null;
+  evictions: number;
+}
+
+export interface SubscriptionHolderRow {
+  userId: string;
+  subscriptionId: string;
+  claimedAt: number;
+}
+
+export interface BillingTables {
+  subscriptions: SubscriptionRow;
+  subscriptionHolders: SubscriptionHolderRow;
+}

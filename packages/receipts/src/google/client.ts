@@ -1,0 +1,97 @@
+import { z } from 'zod';
+import { call, expectSuccess, readReply, type Reply } from '../http';
+import { parseOrRefuse } from '../parse';
+import { InvalidReceipt, type StoreClient, type SubscriptionKey } from '../types';
+import { createAccessTokens, TOKEN_URL, type ServiceAccount } from './access-token';
+import {
+  endedSnapshot,
+  keyOf,
+  notificationSchema,
+  purchaseTokenField,
+  subscriptionSchema,
+  toSnapshot,
+} from './payloads';
+import { createPushOpener } from './push';
+
+export interface GooglePlayOptions {
+  productId: string;
+  packageName: string;
+  serviceAccount: ServiceAccount;
+  pushEmail: string;
+  now(): number;
+  /** A stand-in that serves the paths of Google's three hosts. */
+  url?: string;
+}
+
+const UNKNOWN = 'Google Play does not know it.';
+const ONE_TIME_PRODUCT = 2;
+
+/** A bare 404 may come from a proxy on the way, and says nothing of the purchase. */
+const refusalSchema = z.object({ error: z.object({ code: z.literal([400, 404]) }) });
+
+export function createGooglePlay(options: GooglePlayOptions): StoreClient {
+  const { productId, packageName, now, url } = options;
+  const tokens = createAccessTokens(options.serviceAccount, url ? `${url}/token` : TOKEN_URL, now);
+  const keysUrl = `${url ?? 'https://www.googleapis.com'}/oauth2/v3/certs`;
+  const openPush = createPushOpener(options.pushEmail, keysUrl, now);
+  const apiUrl = url ?? 'https://androidpublisher.googleapis.com';
+  const purchasesUrl = `${apiUrl}/androidpublisher/v3/applications/${packageName}/purchases`;
+
+  async function callPlay(path: string, body?: object): Promise<Reply> {
+    const reply = await call('Google Play', `${purchasesUrl}/${path}`, {
+      method: body ? 'POST' : 'GET',
+      headers: {
+        authorization: `Bearer ${await tokens.get()}`,
+        'content-type': 'application/json',
+      },
+      body: JSON.stringify(body),
+    });
+    if (reply.status === 401) tokens.discard();
+    return reply;
+  }
+
+  const tokenPath = (key: SubscriptionKey): string => `tokens/${encodeURIComponent(key.storeId)}`;
+
+  return {
+    async openProof(proof) {
+      return {
+        key: keyOf(parseOrRefuse(purchaseTokenField, proof, 'It is not a purchase token.')),
+      };
+    },
+
+    async openNotification(delivery) {
+      const notification = parseOrRefuse(
+        notificationSchema,
+        await openPush(delivery),
+        'It is not in the form that Google Play sends.'
+      );
+      if (notification.packageName !== packageName)
+        throw new InvalidReceipt('It is for another app.');
+      const { subscriptionNotification: change, voidedPurchaseNotification: refund } = notification;
+      if (change) return { key: keyOf(change.purchaseToken) };
+      if (!refund || refund.productType === ONE_TIME_PRODUCT) return null;
+      return { key: keyOf(refund.purchaseToken), refundedPayment: refund.orderId };
+    },
+
+    async read(key) {
+      // Taken before the call, so that a slow answer cannot pass for newer than a quick one.
+      const asOf = now();
+      const reply = await callPlay(`subscriptionsv2/${tokenPath(key)}`);
+      // Google forgets a token 60 days after it expires.
+      if (reply.status === 410) return endedSnapshot(key, asOf);
+      if (refusalSchema.safeParse(reply.body).success) throw new InvalidReceipt(UNKNOWN);
+      return toSnapshot(key, readReply(reply, subscriptionSchema), productId, asOf);
+    },
+
+    async acknowledge(key) {
+      expectSuccess(await callPlay(`subscriptions/${productId}/${tokenPath(key)}:acknowledge`, {}));
+    },
+
+    async stopRenewal(key) {
+      const cancellationContext = { cancellationType: 'USER_REQUESTED_STOP_RENEWALS' };
+      expectSuccess(
+        await callPlay(`subscriptionsv2/${tokenPath(key)}:cancel`, { cancellationContext })
+      );
+    },
+  };
+}
