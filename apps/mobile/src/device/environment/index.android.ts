@@ -1,0 +1,1 @@
+export { appEnvironment as environment } from './app';

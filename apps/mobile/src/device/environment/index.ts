@@ -1,0 +1,15 @@
+import Device from '../../specs/NativeDeviceIOS';
+import Messages from '../../specs/NativeMessagesIOS';
+import { appEnvironment } from './app';
+import type { Environment } from './types';
+
+const extensionEnvironment: Environment = {
+  ...appEnvironment,
+  fontScale: () => Device.fontScale(),
+  onForeground(listener) {
+    const subscription = Messages.onActivated(() => listener());
+    return () => subscription.remove();
+  },
+};
+
+export const environment = Device.isExtension() ? extensionEnvironment : appEnvironment;

@@ -1,0 +1,3 @@
+import type { KeyboardSetup } from './types';
+
+export const keyboardSetup: KeyboardSetup | null = null;

@@ -1,0 +1,10 @@
+import { APP_SCHEME } from '@aside/contract';
+import { Linking } from 'react-native';
+import { openableAddress } from './address';
+import type { Opener } from './types';
+
+export const appOpener: Opener = {
+  openUrl: async url => Linking.openURL(openableAddress(url)),
+  openSettings: () => Linking.openSettings(),
+  openApp: place => Linking.openURL(`${APP_SCHEME}://${place}`),
+};

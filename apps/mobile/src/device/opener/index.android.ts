@@ -1,0 +1,1 @@
+export { appOpener as opener } from './app';

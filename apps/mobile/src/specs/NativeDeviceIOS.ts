@@ -1,0 +1,16 @@
+import { TurboModuleRegistry, type TurboModule } from 'react-native';
+
+export interface Spec extends TurboModule {
+  isExtension(): boolean;
+  fontScale(): number;
+  /** 'granted', 'denied' or 'undetermined'. It never prompts. */
+  locationPermission(): Promise<string>;
+
+  /** The App Group's defaults, which the app and the extension both see. */
+  readShared(key: string): Promise<string | null>;
+  writeShared(key: string, value: string): Promise<void>;
+  removeShared(key: string): Promise<void>;
+  clearShared(): Promise<void>;
+}
+
+export default TurboModuleRegistry.getEnforcing<Spec>('AsideDeviceIOS');
