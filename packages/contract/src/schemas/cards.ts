@@ -24,7 +24,8 @@ export const cardSchema = z
     demo: z.boolean(),
     preview: z.string(),
     sourceCount: z.int(),
-    thumbnailUrl: z.url(),
+    thumbnailUrl: z.url().describe('A JPEG 1,200 px wide, for the bubble and link previews'),
+    imageUrl: z.url().nullable().describe("An image card's whole picture"),
     createdAt: timeField,
   })
   .meta({ id: 'Card' });

@@ -1,0 +1,92 @@
+import {
+  countCharacters,
+  REPORT_DETAILS_CHARACTERS,
+  REPORT_TOPICS,
+  reportReason,
+  tidyText,
+} from '@aside/contract';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { api } from '../api';
+import {
+  Banner,
+  Button,
+  Group,
+  Icon,
+  IconButton,
+  Row,
+  Sheet,
+  showNotice,
+  Text,
+  TextField,
+} from '../ui';
+import { useAttempt } from './use-attempt';
+
+interface ReportButtonProps {
+  target: { shareToken: string } | { requestId: string };
+}
+
+export function ReportButton({ target }: ReportButtonProps): ReactElement {
+  const attempt = useAttempt();
+  const [isOpen, setOpen] = useState(false);
+  // Both outlive the sheet, so that closing it by accident loses nothing.
+  const [topic, setTopic] = useState('');
+  const [details, setDetails] = useState('');
+  const isTooLong = countCharacters(tidyText(details)) > REPORT_DETAILS_CHARACTERS;
+
+  async function send(): Promise<void> {
+    await api.report({ ...target, reason: reportReason(topic, details) });
+    setOpen(false);
+    setTopic('');
+    setDetails('');
+    showNotice('Report sent. Thank you.');
+  }
+
+  return (
+    <>
+      <IconButton icon="flag" label="Report" onPress={() => setOpen(true)} />
+      <Sheet
+        visible={isOpen}
+        title="Report this response"
+        onClose={() => setOpen(false)}
+        footer={
+          <>
+            {attempt.error && <Banner tone="danger" title="Not sent" detail={attempt.error} />}
+            <Button
+              label="Send report"
+              busy={attempt.busy}
+              disabled={!topic || isTooLong}
+              onPress={() => attempt.run(send)}
+            />
+          </>
+        }
+      >
+        <View role="radiogroup" aria-label="What is wrong?">
+          <Group title="What is wrong?">
+            {REPORT_TOPICS.map(choice => (
+              <Row
+                key={choice}
+                role="radio"
+                aria-checked={choice === topic}
+                title={choice}
+                trailing={choice === topic ? <Icon name="check" size={20} color="accent" /> : null}
+                onPress={() => setTopic(choice)}
+              />
+            ))}
+          </Group>
+        </View>
+        <TextField
+          label="Details (optional)"
+          placeholder="Details (optional)"
+          multiline
+          limit={REPORT_DETAILS_CHARACTERS}
+          value={details}
+          onChangeText={setDetails}
+        />
+        <Text variant="note" color="muted">
+          The people who run this service will see the response and your report.
+        </Text>
+      </Sheet>
+    </>
+  );
+}

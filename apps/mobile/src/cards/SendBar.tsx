@@ -1,0 +1,79 @@
+import { isImageModel, type AskRequest } from '@aside/contract';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { api } from '../api';
+import type { ChatHost, SendWay } from '../device/chat-host/types';
+import { SendWarning } from '../location';
+import { Banner, Button, SPACE } from '../ui';
+import { useAttempt } from './use-attempt';
+
+const WAY_NAMES: Record<SendWay, string> = { card: 'Card', link: 'Link', photo: 'Photo' };
+
+interface SendBarProps {
+  request: AskRequest;
+  host: ChatHost;
+  /** Uploads the image with its caption drawn on, and gives its key. Nothing if it has none. */
+  prepareImage?: () => Promise<string | undefined>;
+}
+
+export function SendBar({ request, host, prepareImage }: SendBarProps): ReactElement {
+  const attempt = useAttempt();
+  const [chosen, setChosen] = useState<SendWay | null>(null);
+  const [usual = 'link', ...others] = host.ways.filter(
+    way => way !== 'photo' || isImageModel(request.model)
+  );
+
+  function send(way: SendWay): void {
+    attempt.run(async () => {
+      setChosen(way);
+      // The card exists before its link leaves, as some chats remember a preview that failed.
+      const card = await api.createCard({
+        requestId: request.id,
+        imageKey: await prepareImage?.(),
+      });
+      const imageUrl = (way === 'photo' && card.imageUrl) || card.thumbnailUrl;
+      await host.stage({ way, card, imageUrl });
+    });
+  }
+
+  return (
+    <View style={styles.bar}>
+      <SendWarning request={request} />
+      {attempt.error && (
+        <Banner
+          tone="danger"
+          icon="warning"
+          title="Not sent"
+          detail={attempt.error}
+          action={{ label: 'Retry', onPress: () => send(chosen ?? usual) }}
+        />
+      )}
+      <View style={styles.ways}>
+        <Button
+          label="Send to chat"
+          busy={attempt.busy && chosen === usual}
+          onPress={() => send(usual)}
+          style={styles.usual}
+        />
+        {others.map(way => (
+          <Button
+            key={way}
+            small
+            variant="tinted"
+            icon={way}
+            label={WAY_NAMES[way]}
+            aria-label={`Send as ${way}`}
+            busy={attempt.busy && chosen === way}
+            onPress={() => send(way)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { gap: SPACE.sm },
+  ways: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  usual: { flexGrow: 1 },
+});

@@ -1,0 +1,59 @@
+import { DELETED_MESSAGE, NO_RECALL_MESSAGE, type AskRequest } from '@aside/contract';
+import { useState, type ReactElement } from 'react';
+import { api, hasCode } from '../api';
+import { Banner, ConfirmSheet, showNotice } from '../ui';
+import { useAttempt } from './use-attempt';
+
+interface StopSharingProps {
+  request: AskRequest;
+  onStopped: () => void;
+}
+
+async function revokeCards(requestId: string): Promise<void> {
+  // Read afresh: the extension may have made another card since this screen loaded.
+  const { shareTokens } = await api.getRequest(requestId);
+  for (const shareToken of shareTokens) {
+    await api.deleteCard(shareToken).catch((error: unknown) => {
+      if (!hasCode(error, 'deleted', 'not_found')) throw error;
+    });
+  }
+}
+
+/** Shown only while the request has a card. */
+export function StopSharing({ request, onStopped }: StopSharingProps): ReactElement {
+  const attempt = useAttempt();
+  const [isAsking, setAsking] = useState(false);
+
+  async function stop(): Promise<void> {
+    await revokeCards(request.id);
+    setAsking(false);
+    showNotice('No longer shared');
+    onStopped();
+  }
+
+  return (
+    <>
+      {request.shareTokens.length > 0 && (
+        <Banner
+          tone="accent"
+          icon="link"
+          title="Shared"
+          detail="Anyone with its card or link can open it."
+          action={{ label: 'Stop sharing', onPress: () => setAsking(true) }}
+        />
+      )}
+      <ConfirmSheet
+        visible={isAsking}
+        title="Stop sharing?"
+        message={`Its cards and links will read “${DELETED_MESSAGE}”, and it will stay in your History. ${NO_RECALL_MESSAGE}`}
+        confirmLabel="Stop sharing"
+        destructive
+        busy={attempt.busy}
+        onConfirm={() => attempt.run(stop)}
+        onClose={() => setAsking(false)}
+      >
+        {attempt.error && <Banner tone="danger" title="Still shared" detail={attempt.error} />}
+      </ConfirmSheet>
+    </>
+  );
+}
