@@ -1,0 +1,82 @@
+import { SECOND_MS, type ErrorBody } from '@aside/contract';
+import { ApiError, OFFLINE_MESSAGE, UNEXPECTED_MESSAGE } from './error';
+
+export const CALL_TIMEOUT_MS = 15 * SECOND_MS;
+
+export type Fetch = (url: string, init: RequestInit) => Promise<Response>;
+
+export interface Call {
+  method: 'GET' | 'POST' | 'PATCH' | 'DELETE';
+  path: string;
+  query?: Record<string, string | number | null | undefined>;
+  json?: unknown;
+  jpeg?: ArrayBuffer;
+  timeoutMs?: number;
+  signal?: AbortSignal;
+}
+
+export type Send = <T>(call: Call, token?: string) => Promise<T>;
+
+interface TransportOptions {
+  serverUrl: string;
+  fetch: Fetch;
+  onReach(reached: boolean): void;
+}
+
+interface Reply {
+  status: number;
+  body: unknown;
+}
+
+function queryString(query: Call['query'] = {}): string {
+  const pairs = Object.entries(query).flatMap(([name, value]) =>
+    value == null ? [] : `${name}=${encodeURIComponent(value)}`
+  );
+  return pairs.length > 0 ? `?${pairs.join('&')}` : '';
+}
+
+function requestInit({ method, json, jpeg }: Call, token?: string): RequestInit {
+  const headers: Record<string, string> = token ? { Authorization: `Bearer ${token}` } : {};
+  if (jpeg) headers['Content-Type'] = 'image/jpeg';
+  if (json) headers['Content-Type'] = 'application/json';
+  return { method, headers, body: jpeg ?? JSON.stringify(json) };
+}
+
+/** One HTTP exchange with our server. Whatever goes wrong becomes an `ApiError`. */
+export function createTransport({ serverUrl, fetch, onReach }: TransportOptions): Send {
+  /** Null unless our server answered: a proxy's error page or a hotel's sign-in page is not JSON. */
+  async function exchange(call: Call, token?: string): Promise<Reply | null> {
+    // React Native's AbortSignal has neither `timeout` nor `any`.
+    const controller = new AbortController();
+    const abort = (): void => controller.abort();
+    const timer = setTimeout(abort, call.timeoutMs ?? CALL_TIMEOUT_MS);
+    call.signal?.addEventListener('abort', abort);
+    try {
+      const response = await fetch(serverUrl + call.path + queryString(call.query), {
+        ...requestInit(call, token),
+        signal: controller.signal,
+      });
+      const text = await response.text();
+      const body: unknown = response.ok && text === '' ? undefined : JSON.parse(text);
+      return { status: response.status, body };
+    } catch {
+      return null;
+    } finally {
+      clearTimeout(timer);
+      call.signal?.removeEventListener('abort', abort);
+    }
+  }
+
+  return async <T>(call: Call, token?: string): Promise<T> => {
+    const reply = call.signal?.aborted ? null : await exchange(call, token);
+    if (call.signal?.aborted) throw new ApiError('aborted', 'Cancelled.');
+    onReach(reply !== null);
+    if (!reply) throw new ApiError('offline', OFFLINE_MESSAGE);
+    if (reply.status < 300) return reply.body as T;
+
+    const error = (reply.body as Partial<ErrorBody> | null)?.error;
+    throw error?.code
+      ? new ApiError(error.code, error.message, error.resetAt)
+      : new ApiError('unavailable', UNEXPECTED_MESSAGE);
+  };
+}
