@@ -1,0 +1,111 @@
+import type { Coordinates, Source } from '@aside/contract';
+import type { DraftSink, Outcome } from '@aside/models';
+import { findFigures, LOOKBEHIND_UNITS, unfinishedFrom, type Figure } from './figures';
+
+/** The usual mark for an omission, so it suits an answer in any language. */
+const OMISSION = '[…]';
+/** Room for "° north, and a longitude of" between the two halves of a pair. */
+const NEARBY_UNITS = 40;
+const SEPARATOR = /^[\s,;/|，、،]{0,4}$/;
+const WEB_ADDRESS = /(https?:\/\/[\w.-]+)(?:[^\s<>()[\]]*[^\s<>()[\].,;:!?*])/g;
+
+function isOwn(figure: Figure): boolean {
+  return figure.isLat || figure.isLng;
+}
+
+function isPair(text: string, first?: Figure, second?: Figure): boolean {
+  if (!first || !second) return false;
+  if (!(first.isLat && second.isLng) && !(first.isLng && second.isLat)) return false;
+  return first.needs === 'alongside' || second.needs === 'alongside'
+    ? SEPARATOR.test(text.slice(first.end, second.start))
+    : second.start - first.end <= NEARBY_UNITS;
+}
+
+/** The text from `from` on, without those of the figures that give the place away. */
+function omit(text: string, figures: Figure[], from = 0): string {
+  const own = figures.filter(isOwn);
+  let kept = '';
+  let at = from;
+  own.forEach((figure, n) => {
+    const isPaired = isPair(text, own[n - 1], figure) || isPair(text, figure, own[n + 1]);
+    if (figure.needs !== 'nothing' && !isPaired) return;
+    const between = text.slice(at, figure.start);
+    if (at === from || !SEPARATOR.test(between)) kept += between + OMISSION;
+    at = figure.end;
+  });
+  return kept + text.slice(at);
+}
+
+function omitAll(text: string, coordinates: Coordinates): string {
+  return omit(text, findFigures(text, coordinates));
+}
+
+function givesAway(url: string, coordinates: Coordinates): boolean {
+  const readable = url.replace(/(%[\dA-F]{2})+/gi, escapes =>
+    Buffer.from(escapes.replaceAll('%', ''), 'hex').toString()
+  );
+  return omitAll(readable, coordinates) !== readable;
+}
+
+/** A link with a gap in it would lead nowhere, so one that holds them is cut back to its site. */
+export function withoutCoordinates(text: string, coordinates: Coordinates): string {
+  const unlinked = text.replace(WEB_ADDRESS, (url, site: string) =>
+    givesAway(url, coordinates) ? `${site}/` : url
+  );
+  return omitAll(unlinked, coordinates);
+}
+
+function scrubSource(source: Source, coordinates: Coordinates): Source {
+  return {
+    ...source,
+    title: withoutCoordinates(source.title, coordinates),
+    url: givesAway(source.url, coordinates) ? new URL('/', source.url).href : source.url,
+  };
+}
+
+/** Every source keeps its place in the list, so each `[n]` still credits the right site. */
+export function scrubOutcome(outcome: Outcome, coordinates: Coordinates): Outcome {
+  if (outcome.type !== 'text') return outcome;
+  return {
+    ...outcome,
+    text: withoutCoordinates(outcome.text, coordinates),
+    sources: outcome.sources.map(source => scrubSource(source, coordinates)),
+  };
+}
+
+/** How much of the text no later words can turn into a coordinate or half of a pair. */
+function settledLength(text: string, figures: Figure[]): number {
+  return figures.reduceRight((length, figure) => {
+    const reach = isOwn(figure) ? figure.end + NEARBY_UNITS + 1 : figure.end;
+    return reach > length ? Math.min(length, figure.start) : length;
+  }, unfinishedFrom(text));
+}
+
+/**
+ * A sink cannot take words back, so an ending that may become a coordinate waits for what follows.
+ * Nothing flushes it: the finished answer replaces the draft.
+ */
+export function scrubbingSink(sink: DraftSink, coordinates: Coordinates): DraftSink {
+  let passed = '';
+  let held = '';
+  return {
+    append(words) {
+      const text = passed + held + words;
+      const figures = findFigures(text, coordinates, passed.length);
+      const length = Math.max(passed.length, settledLength(text, figures));
+      const settled = text.slice(0, length);
+      const safe = omit(
+        settled,
+        figures.filter(figure => figure.end <= length),
+        passed.length
+      );
+      passed = settled.slice(-LOOKBEHIND_UNITS);
+      held = text.slice(length);
+      if (safe) sink.append(safe);
+    },
+    clear() {
+      passed = held = '';
+      sink.clear();
+    },
+  };
+}
