@@ -18,3 +18,5 @@ export { ON_COLOR, RADIUS, SPACE, TARGET, TYPE, useTheme, type Tone } from './th
 export { formatDate, formatMoment, formatWait, formatWhen } from './time';
 export { Touchable } from './Touchable';
 export { UiRoot } from './UiRoot';
+export { rowRunning, textRunning } from './direction';
+export { MONOSPACE } from './monospace';
