@@ -1,0 +1,65 @@
+import { APP_NAME } from '@aside/contract';
+import type { ReactElement } from 'react';
+import './page.css';
+import { forgetPictures } from '../chat/pictures';
+import { Phone } from '../phone/Phone';
+import { showSheet, START_OVER, useSheet } from '../phone/sheets';
+import { dispatch, useScreen } from '../phone/use-screen';
+import { VIEW_IDS, VIEWS } from '../phone/views';
+import { Glyph } from './Glyph';
+import mark from './mark.svg';
+
+async function startOver(): Promise<void> {
+  if ((await showSheet(START_OVER)) !== 'erase') return;
+  await forgetPictures();
+  localStorage.clear();
+  location.replace('/');
+}
+
+export function Page(): ReactElement {
+  const isWaiting = useSheet(state => state.open !== null);
+  return (
+    <div className="page">
+      <header className="guide" inert={isWaiting}>
+        <div className="intro">
+          <p className="brand">
+            <img src={mark} alt="" /> {APP_NAME}
+          </p>
+          <h1>Settle it without leaving the chat.</h1>
+          <p>
+            Ask a model or describe a picture, then send the result as a card. These are the phone
+            app’s own screens, in a conversation that stays in this browser.
+          </p>
+        </div>
+        <ViewSwitch />
+        <button className="restart" onClick={startOver}>
+          <Glyph name="regenerate" /> <span>Start over</span>
+        </button>
+      </header>
+      <Phone />
+    </div>
+  );
+}
+
+function ViewSwitch(): ReactElement {
+  const current = useScreen(screen => screen.view);
+  return (
+    <fieldset className="views">
+      <legend>See the chat as</legend>
+      {VIEW_IDS.map(view => (
+        <label key={view}>
+          <input
+            type="radio"
+            name="view"
+            aria-label={VIEWS[view].label}
+            aria-description={VIEWS[view].description}
+            checked={view === current}
+            onChange={() => dispatch({ type: 'viewChosen', view })}
+          />
+          <strong>{VIEWS[view].label}</strong>
+          <small>{VIEWS[view].description}</small>
+        </label>
+      ))}
+    </fieldset>
+  );
+}

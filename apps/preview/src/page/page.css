@@ -1,0 +1,233 @@
+*,
+::before,
+::after {
+  box-sizing: border-box;
+  margin: 0;
+}
+
+body {
+  background: light-dark(#eef3f4, #10101f);
+  color: var(--text);
+  font:
+    1rem/1.5 -apple-system,
+    BlinkMacSystemFont,
+    'Segoe UI',
+    Roboto,
+    Helvetica,
+    Arial,
+    sans-serif;
+  -webkit-tap-highlight-color: transparent;
+}
+
+button,
+textarea,
+fieldset {
+  padding: 0;
+  border: 0;
+  background: none;
+  color: inherit;
+  font: inherit;
+}
+
+button {
+  min-height: 44px;
+  cursor: pointer;
+}
+
+button:active,
+a:active {
+  opacity: 0.6;
+}
+
+:focus-visible {
+  outline: 2px solid var(--accent);
+  outline-offset: -2px;
+}
+
+.glyph {
+  flex: none;
+  width: 20px;
+  height: 20px;
+  fill: none;
+  stroke: currentColor;
+  stroke-width: 2;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+}
+
+.unseen {
+  position: absolute;
+  clip-path: inset(50%);
+}
+
+.page {
+  display: flex;
+  height: 100dvh;
+}
+
+.views label {
+  position: relative;
+  cursor: pointer;
+}
+
+.views strong {
+  font-weight: 600;
+}
+
+.restart {
+  display: flex;
+  align-items: center;
+  justify-content: center;
+  gap: 8px;
+  min-width: 44px;
+  color: var(--muted);
+  font-size: 0.875rem;
+}
+
+@media (width >= 800px) {
+  .page {
+    align-items: center;
+    justify-content: center;
+    gap: clamp(32px, 8vw, 112px);
+    min-height: 600px;
+    padding: 24px;
+  }
+
+  .guide {
+    display: grid;
+    flex: 0 1 400px;
+    justify-items: start;
+    gap: 16px;
+  }
+
+  .brand {
+    display: flex;
+    align-items: center;
+    gap: 12px;
+    font-size: 1.25rem;
+    font-weight: 600;
+  }
+
+  .brand img {
+    width: 36px;
+  }
+
+  h1 {
+    margin: 24px 0 16px;
+    font-size: clamp(2rem, 3.4vw, 2.625rem);
+    line-height: 1.1;
+    letter-spacing: -0.025em;
+  }
+
+  h1 + p {
+    color: var(--muted);
+  }
+
+  .views {
+    width: 100%;
+    margin-top: 16px;
+  }
+
+  .views legend {
+    padding: 0 0 8px;
+    color: var(--muted);
+    font-size: 0.8125rem;
+  }
+
+  .views label {
+    display: grid;
+    grid-template-columns: auto 1fr;
+    align-items: center;
+    column-gap: 12px;
+    padding: 10px 16px;
+    border: 1px solid transparent;
+    border-radius: 16px;
+  }
+
+  .views label:is(:hover, :has(:checked)) {
+    border-color: var(--border);
+  }
+
+  .views label:has(:checked) {
+    background: var(--surface);
+  }
+
+  .views input {
+    grid-row: span 2;
+    width: 18px;
+    height: 18px;
+    border: 1.5px solid var(--muted);
+    border-radius: 50%;
+    outline-offset: 2px;
+    appearance: none;
+  }
+
+  .views input:checked {
+    border: 5px solid var(--accent);
+  }
+
+  .views small {
+    color: var(--muted);
+    font-size: 0.875rem;
+  }
+
+  .restart {
+    padding: 0 16px;
+  }
+}
+
+/* In a phone's browser the conversation is the page, under one strip of views. */
+@media (width < 800px) {
+  .page {
+    flex-direction: column;
+  }
+
+  .guide {
+    display: flex;
+    padding-left: 8px;
+    border-bottom: 1px solid var(--border);
+  }
+
+  .intro,
+  .views :is(legend, small),
+  .restart span {
+    position: absolute;
+    clip-path: inset(50%);
+  }
+
+  .views {
+    display: flex;
+    flex: 1;
+    min-width: 0;
+  }
+
+  .views label {
+    display: grid;
+    flex: auto;
+    place-items: center;
+    padding: 0 8px;
+    color: var(--muted);
+    font-size: 0.8125rem;
+  }
+
+  .views input {
+    position: absolute;
+    inset: 0;
+    width: 100%;
+    height: 100%;
+    appearance: none;
+  }
+
+  .views label:has(:checked) {
+    box-shadow: 0 -2px var(--accent) inset;
+    color: var(--accent);
+  }
+}
+
+@media (prefers-reduced-motion) {
+  *,
+  ::before {
+    animation: none !important;
+    transition: none !important;
+  }
+}

@@ -1,0 +1,27 @@
+import type { PhoneFrame } from '@aside/mobile/src/device/browser-phone/types';
+import { useCallback, type ReactElement } from 'react';
+import { connectPhone } from './connect';
+import { mailboxes } from './extension';
+import type { Person } from './views';
+
+interface FrameProps {
+  name: 'extension' | 'app';
+  title: string;
+  person: Person;
+}
+
+/** One of the phone's processes: it shares only storage with the other, and unmounting ends it. */
+export function Frame({ name, title, person }: FrameProps): ReactElement {
+  const start = useCallback(
+    (frame: HTMLIFrameElement & Partial<PhoneFrame>) => {
+      const process = new AbortController();
+      frame.phone = connectPhone(person, process.signal);
+      return () => {
+        process.abort();
+        if (name === 'extension') mailboxes[person].forgetTaps();
+      };
+    },
+    [name, person]
+  );
+  return <iframe ref={start} name={name} title={title} src={`/${name}.html`} />;
+}
