@@ -1,0 +1,20 @@
+import type { Dispatcher } from 'undici';
+import { lazy } from '../lazy';
+
+export interface Pool {
+  dispatcher(): Promise<Dispatcher>;
+  close(): Promise<void>;
+}
+
+/** The connections that all providers' calls share. */
+export function createPool(): Pool {
+  let agent: Dispatcher | undefined;
+  return {
+    dispatcher: lazy(async () => {
+      const { Agent } = await import('undici');
+      // An attempt keeps its own time.
+      return (agent = new Agent({ headersTimeout: 0, bodyTimeout: 0, keepAliveTimeout: 30_000 }));
+    }),
+    close: async () => agent?.destroy(),
+  };
+}

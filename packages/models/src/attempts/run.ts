@@ -1,0 +1,108 @@
+import { isImageModel } from '@aside/contract';
+import { finishAnswer } from '../citations/answer';
+import { Draft } from '../citations/draft';
+import { historyOf, imagePromptFor, instructionsFor } from '../instructions';
+import { ADAPTERS } from '../providers';
+import type { Adapter, Call, Line } from '../providers/adapter';
+import type { Ask, DraftSink, ModelsOptions, Outcome, Place } from '../types';
+import { attempt } from './attempt';
+import { Fault } from './faults';
+import type { Pool } from './pool';
+import { REMEDIES, type Remedy } from './remedies';
+import { targetOf } from './target';
+
+interface Job {
+  ask: Ask;
+  sink: DraftSink;
+  signal: AbortSignal;
+  pool: Pool;
+  options: ModelsOptions;
+}
+
+async function draw(adapter: Adapter, call: Call, line: Line, ask: Ask): Promise<Outcome> {
+  if (!adapter.draw) throw new Fault('unknown_model');
+  const { base64, ...usage } = await adapter.draw({ ...call, prompt: imagePromptFor(ask) }, line);
+  if (!base64) throw new Fault('empty');
+  return { type: 'image', bytes: Buffer.from(base64, 'base64'), ...usage };
+}
+
+async function answer(
+  adapter: Adapter,
+  call: Call & { place: Place | undefined },
+  line: Line,
+  { ask, options }: Job
+): Promise<Outcome> {
+  if (!adapter.answer) throw new Fault('unknown_model');
+  const raw = await adapter.answer(
+    {
+      ...call,
+      instructions: instructionsFor(ask),
+      history: historyOf(ask.context),
+      timezone: ask.timezone,
+    },
+    line
+  );
+  const units = raw.passages.reduce((sum, { text }) => sum + text.length, 0);
+  if (units > options.answerUnits) throw new Fault('too_long');
+  const finished = finishAnswer(raw);
+  if (!finished) throw new Fault('empty');
+  return { type: 'text', ...finished, tokensIn: raw.tokensIn, tokensOut: raw.tokensOut };
+}
+
+function report({ ask, options }: Job, fault: Fault, remedy: Remedy, attempts: number): void {
+  const { provider, model } = options.slots[ask.model];
+  const prefix = `ASIDE_${provider.toUpperCase()}`;
+  options.warn(
+    { slot: ask.model, provider, model, attempt: attempts, fault: fault.kind, ...fault.evidence },
+    remedy.advise({
+      provider: ADAPTERS[provider].name,
+      model,
+      keySetting: `${prefix}_KEY`,
+      urlSetting: attempts === 1 ? `${prefix}_URL` : `${prefix}_RETRY_URL or ${prefix}_URL`,
+      slotSetting: `ASIDE_${ask.model.toUpperCase()}`,
+    })
+  );
+}
+
+/** A first attempt, and one retry if that could help, under one deadline. */
+export async function runAsk(job: Job): Promise<Outcome> {
+  const { ask, signal, pool, options } = job;
+  const { patience, answerUnits } = options;
+  const { provider, model } = options.slots[ask.model];
+  const adapter = ADAPTERS[provider];
+  const account = options.accounts[provider];
+  const isImage = isImageModel(ask.model);
+  const firstSilenceMs = isImage ? patience.imageSilenceMs : patience.textSilenceMs;
+  const endsAt = performance.now() + patience.deadlineMs;
+  const draft = new Draft(job.sink);
+  let { place } = ask;
+
+  for (const isRetry of [false, true]) {
+    const work = async (line: Line): Promise<Outcome> => {
+      if (!account) throw new Fault('no_key');
+      const target = targetOf(adapter, account, model, isRetry);
+      const call = { ...target, model, prompt: ask.prompt, photo: ask.photo };
+      return isImage
+        ? draw(adapter, call, line, ask)
+        : answer(adapter, { ...call, place }, line, job);
+    };
+    const result = await attempt(work, {
+      pool,
+      draft,
+      signal,
+      answerUnits,
+      timeLeftMs: Math.max(0, Math.round(endsAt - performance.now())),
+      silenceMs: isRetry ? undefined : firstSilenceMs,
+    });
+    if (!(result instanceof Fault)) return result;
+    if (result.kind === 'cancelled') return { type: 'cancelled' };
+    if (result.kind === 'refused') return { type: 'failed', code: 'content_blocked' };
+
+    const remedy = REMEDIES[result.kind];
+    report(job, result, remedy, isRetry ? 2 : 1);
+    if (!remedy.retry) break;
+    if (result.kind === 'place_rejected') place = undefined;
+    draft.clear();
+  }
+  return { type: 'failed', code: 'provider_unavailable' };
+}

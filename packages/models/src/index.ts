@@ -1,0 +1,4 @@
+export { createModels } from './models';
+export { canServe, PROVIDER_NAMES } from './providers';
+export { DEFAULT_SLOTS } from './slots';
+export * from './types';

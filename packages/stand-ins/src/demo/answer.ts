@@ -1,0 +1,94 @@
+import type { Answer, Question } from '../providers/types';
+
+interface Lead {
+  heading: string;
+  advice: string;
+  site: string;
+  searchUrl: string;
+}
+
+const TOPIC_WORDS = 7;
+const TOPIC_CHARACTERS = 60;
+
+const FILLERS = new Set(
+  `a about an any are best can could did do does explain find for give good how i is it latest me my
+  please should some tell that the there this to was we were what what's when where which who why
+  will would you`.split(/\s+/)
+);
+
+const BACKGROUND: Lead = {
+  heading: 'Background',
+  advice: 'start with the encyclopedia',
+  site: 'Wikipedia',
+  searchUrl: 'https://en.wikipedia.org/w/index.php?search=',
+};
+const NEWS: Lead = {
+  heading: 'News',
+  advice: 'see what has been reported',
+  site: 'AP News',
+  searchUrl: 'https://apnews.com/search?q=',
+};
+const POSTS: Lead = {
+  heading: 'Right now',
+  advice: 'read what people are posting',
+  site: 'X',
+  searchUrl: 'https://x.com/search?q=',
+};
+const RESEARCH: Lead = {
+  heading: 'Research',
+  advice: 'look through the papers',
+  site: 'Semantic Scholar',
+  searchUrl: 'https://www.semanticscholar.org/search?q=',
+};
+const WEB: Lead = {
+  heading: 'Everything else',
+  advice: 'search the wider web',
+  site: 'DuckDuckGo',
+  searchUrl: 'https://duckduckgo.com/?q=',
+};
+
+/** The question without its opening words: short enough to quote, and to search for. */
+function topicOf(prompt: string): string {
+  const words = prompt.split(/\s+/);
+  const isContent = (word: string): boolean => !FILLERS.has(word.toLowerCase().replace('’', "'"));
+  const start = Math.max(0, words.findIndex(isContent));
+  const phrase = Array.from(words.slice(start, start + TOPIC_WORDS).join(' '));
+  const topic = phrase.slice(0, TOPIC_CHARACTERS).join('');
+  return topic.replace(/(?<=[^\s?!.,？。])(?: is (?:this|that|it))?[\s?!.,？。]*$/, '');
+}
+
+function escapeMarkdown(text: string): string {
+  return text.replace(/[\\`*_~[\]<>&|]/g, '\\$&');
+}
+
+function leadsFor(model: string): Lead[] {
+  if (model.includes('grok')) return [POSTS, NEWS, BACKGROUND];
+  return [BACKGROUND, model.includes('sonar') ? RESEARCH : NEWS, WEB];
+}
+
+/** Made from the question alone. It states no facts, and its sources are only searches. */
+export function demoAnswer({ model, prompt, photo, isFollowUp, instructions }: Question): Answer {
+  const topic = topicOf(prompt);
+  const leads = leadsFor(model);
+  const town = /^They are near ([^,(\n]+)/m.exec(instructions ?? '')?.[1]?.trim();
+  const extras = [
+    isFollowUp && 'It would carry on from the earlier answer.',
+    photo && 'It would look at your photo first.',
+    town && `It would know that you are near **${escapeMarkdown(town)}**.`,
+  ];
+  const paragraphs = [
+    `**This is a demo answer** about “${escapeMarkdown(topic)}”.`,
+    ['With a provider key, the model would search the web and answer here.', ...extras]
+      .filter(Boolean)
+      .join(' '),
+    'Until then, here is where to look:',
+    leads.map(({ heading, advice }, i) => `- **${heading}:** ${advice}.[${i + 1}]`).join('\n'),
+  ];
+  return {
+    text: paragraphs.join('\n\n'),
+    sources: leads.map(({ site, searchUrl }) => ({
+      title: `Search ${site} for “${topic}”`,
+      url: searchUrl + new URLSearchParams({ topic }).toString().replace('topic=', ''),
+    })),
+  };
+}

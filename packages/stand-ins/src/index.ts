@@ -1,0 +1,4 @@
+export { createGate, type Gate } from './providers/gate';
+export { startProviderStandIns, type ProviderStandIns } from './providers/scripted';
+export { startDemoProviders, type ProviderServer } from './providers/server';
+export type { Call, Step } from './providers/types';

@@ -1,0 +1,179 @@
+import { z } from 'zod';
+import { approximateLocation, base64Bytes, imageType, someText } from './fields';
+import { claimsOf, tokensOf } from './text';
+import type { Answer, Call, Protocol, Question, StreamEvent } from './types';
+
+interface Block {
+  type: string;
+  text?: string;
+  citations?: object[] | null;
+  thinking?: string;
+  signature?: string;
+  input?: object;
+  [field: string]: unknown;
+}
+
+interface Message {
+  content: Block[];
+  stop_reason: string;
+  usage: object;
+}
+
+const ERROR_TYPES: Record<number, string> = {
+  400: 'invalid_request_error',
+  401: 'authentication_error',
+  402: 'billing_error',
+  403: 'permission_error',
+  404: 'not_found_error',
+  429: 'rate_limit_error',
+  529: 'overloaded_error',
+};
+
+const blockSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('text'), text: z.string().min(1) }),
+  z.object({
+    type: z.literal('image'),
+    source: z.object({ type: z.literal('base64'), media_type: imageType, data: base64Bytes }),
+  }),
+  z.object({ type: z.literal('thinking'), thinking: z.string(), signature: someText }),
+  z.object({ type: z.literal('server_tool_use'), input: z.object({ query: someText }) }),
+  z.object({ type: z.literal('web_search_tool_result'), tool_use_id: someText }),
+]);
+
+const requestSchema = z.strictObject({
+  model: someText,
+  max_tokens: z.int().positive(),
+  stream: z.literal(true),
+  system: z.string().optional(),
+  inference_geo: z.enum(['global', 'us']).optional(),
+  output_config: z.strictObject({ effort: z.enum(['low', 'medium', 'high']) }).optional(),
+  tools: z.array(
+    z.strictObject({
+      type: z.literal('web_search_20250305'),
+      name: z.literal('web_search'),
+      max_uses: z.int().positive().optional(),
+      user_location: approximateLocation.optional(),
+    })
+  ),
+  messages: z
+    .array(
+      z.strictObject({
+        role: z.enum(['user', 'assistant']),
+        content: z.union([
+          someText.transform(text => [{ type: 'text' as const, text }]),
+          z.array(blockSchema),
+        ]),
+      })
+    )
+    .refine(([first]) => first?.role === 'user', 'the first message must use the user role'),
+});
+
+function read({ body }: Call): Question {
+  const { model, system, messages } = requestSchema.parse(body);
+  const questions = messages.filter(({ role }) => role === 'user');
+  const blocks = questions.at(-1)?.content ?? [];
+  return {
+    model,
+    instructions: system,
+    prompt: blocks.find(block => block.type === 'text')?.text ?? '',
+    photo: blocks.find(block => block.type === 'image')?.source.data,
+    isFollowUp: questions.length > 1,
+  };
+}
+
+function message(content: Block[], stopReason: string): Message {
+  return { content, stop_reason: stopReason, usage: { input_tokens: 120, output_tokens: 80 } };
+}
+
+function reply(answer: Answer): Message {
+  const claims = claimsOf(answer).map(({ text, cited }) => ({
+    type: 'text',
+    text,
+    citations: cited && [
+      { type: 'web_search_result_location', url: cited.url, title: cited.title },
+    ],
+  }));
+  const id = 'srvtoolu_stand_in';
+  const results = answer.sources.map(page => ({ type: 'web_search_result', ...page }));
+  return message(
+    [
+      ...(answer.narration ? [{ type: 'text', text: answer.narration }] : []),
+      { type: 'server_tool_use', id, name: 'web_search', input: { query: 'stand-in' } },
+      { type: 'web_search_tool_result', tool_use_id: id, content: results },
+      ...claims,
+    ],
+    'end_turn'
+  );
+}
+
+/** A block opens empty, and its deltas fill it. */
+function splitBlock(block: Block): [opening: Block, deltas: object[]] {
+  const { type, text = '', citations, thinking, signature, input } = block;
+  switch (type) {
+    case 'text':
+      return [
+        { type, text: '' },
+        [
+          ...(citations ?? []).map(citation => ({ type: 'citations_delta', citation })),
+          ...tokensOf(text).map(token => ({ type: 'text_delta', text: token })),
+        ],
+      ];
+    case 'thinking':
+      return [
+        { type, thinking: '', signature: '' },
+        [
+          { type: 'thinking_delta', thinking },
+          { type: 'signature_delta', signature },
+        ],
+      ];
+    case 'server_tool_use':
+      return [
+        { ...block, input: {} },
+        [{ type: 'input_json_delta', partial_json: JSON.stringify(input) }],
+      ];
+    default:
+      return [block, []];
+  }
+}
+
+function events({ content, stop_reason, usage }: Message): StreamEvent[] {
+  const opening = { type: 'message', role: 'assistant', content: [], stop_reason: null };
+  return [
+    { type: 'message_start', message: { ...opening, usage: { ...usage, output_tokens: 1 } } },
+    ...content.flatMap((block, index) => {
+      const [content_block, deltas] = splitBlock(block);
+      return [
+        { type: 'content_block_start', index, content_block },
+        ...deltas.map(delta => ({ type: 'content_block_delta', index, delta })),
+        { type: 'content_block_stop', index },
+      ];
+    }),
+    { type: 'message_delta', delta: { stop_reason }, usage },
+    { type: 'message_stop' },
+  ];
+}
+
+function error(status: number, text: string): object {
+  return { type: 'error', error: { type: ERROR_TYPES[status] ?? 'api_error', message: text } };
+}
+
+export const anthropic: Protocol = {
+  basePath: '',
+  badKey: { status: 401, body: error(401, 'Invalid bearer token') },
+  error,
+  endpoints: [
+    {
+      group: 'text',
+      path: /^\/v1\/messages$/,
+      read,
+      reply,
+      events,
+      more: text => ({
+        type: 'content_block_delta',
+        index: 2,
+        delta: { type: 'text_delta', text },
+      }),
+      refusal: { status: 200, body: message([], 'refusal') },
+    },
+  ],
+};

@@ -1,0 +1,91 @@
+import { z } from 'zod';
+import { approximateLocation, imageType, someText } from './fields';
+import {
+  linkedReply,
+  questionOf,
+  responseOf,
+  responsesEndpoint,
+  responsesRequest,
+} from './responses';
+import type { ImageEndpoint, Protocol, TextEndpoint } from './types';
+
+const ERROR_CODES: Record<number, string> = {
+  401: 'invalid_api_key',
+  404: 'model_not_found',
+  429: 'rate_limit_exceeded',
+  503: 'server_is_overloaded',
+};
+
+const textRequest = responsesRequest.extend({
+  tools: z.array(
+    z.strictObject({ type: z.literal('web_search'), user_location: approximateLocation.optional() })
+  ),
+  tool_choice: z.enum(['auto', 'required']).optional(),
+  include: z.array(z.literal('web_search_call.action.sources')).optional(),
+});
+
+const generateRequest = z.strictObject({
+  model: someText,
+  prompt: someText.max(32_000),
+  size: z.enum(['auto', '1024x1024', '1536x1024', '1024x1536']).optional(),
+  quality: z.enum(['low', 'medium', 'high', 'auto']).optional(),
+  output_format: z.enum(['png', 'jpeg', 'webp']).optional(),
+});
+
+const editRequest = generateRequest.extend({
+  // A file with no type goes out as octet-stream: https://github.com/openai/openai-node/issues/1468
+  image: z.file().mime(imageType.options),
+  store: z.enum(['true', 'false']).optional(),
+});
+
+function error(status: number, message: string, code = ERROR_CODES[status]): object {
+  const type = status < 500 ? 'invalid_request_error' : 'server_error';
+  return { error: { message, type, param: null, code: code ?? null } };
+}
+
+const text: TextEndpoint = {
+  ...responsesEndpoint,
+  read: ({ body }) => questionOf(textRequest.parse(body)),
+  reply: answer =>
+    linkedReply(answer, ({ url, title }) => {
+      const tracked = new URL(url);
+      tracked.search += `${tracked.search && '&'}utm_source=openai`;
+      return { link: `([${tracked.hostname}](${tracked.href}))`, url: tracked.href, title };
+    }),
+  refusal: {
+    status: 200,
+    body: responseOf([
+      { type: 'message', content: [{ type: 'refusal', refusal: "I can't help with that." }] },
+    ]),
+  },
+};
+
+const generate: ImageEndpoint = {
+  group: 'image',
+  path: /^\/v1\/images\/generations$/,
+  read: ({ body }) => generateRequest.parse(body),
+  reply: image => ({
+    data: image ? [{ b64_json: image.toString('base64') }] : [],
+    usage: { input_tokens: 20, output_tokens: 1056 },
+  }),
+  refusal: {
+    status: 400,
+    body: error(400, 'Your request was rejected by the safety system.', 'moderation_blocked'),
+  },
+};
+
+const edit: ImageEndpoint = {
+  ...generate,
+  path: /^\/v1\/images\/edits$/,
+  async read({ body }) {
+    const { model, prompt, image } = editRequest.parse(body);
+    return { model, prompt, photo: Buffer.from(await image.arrayBuffer()) };
+  },
+};
+
+export const openai: Protocol = {
+  basePath: '/v1',
+  badKey: { status: 401, body: error(401, 'Incorrect API key provided.') },
+  error,
+  endpoints: [text, generate, edit],
+};

@@ -1,0 +1,133 @@
+import { z } from 'zod';
+import { base64Bytes, someText } from './fields';
+import { claimsOf, tokensOf, type Claim } from './text';
+import type { Answer, Question, StreamEvent, TextEndpoint } from './types';
+
+interface Item {
+  type: string;
+  content?: { type: string; text?: string; [field: string]: unknown }[];
+  [field: string]: unknown;
+}
+
+interface ResponseBody {
+  status: string;
+  output: Item[];
+  [field: string]: unknown;
+}
+
+const DATA_URL = /^data:image\/(?:jpeg|png|webp);base64,/;
+
+const imageUrl = z
+  .string()
+  .regex(DATA_URL)
+  .transform(url => url.replace(DATA_URL, ''))
+  .pipe(base64Bytes);
+
+const partSchema = z.discriminatedUnion('type', [
+  z.strictObject({ type: z.literal('input_text'), text: z.string() }),
+  z.strictObject({
+    type: z.literal('input_image'),
+    image_url: imageUrl,
+    detail: z.enum(['low', 'high', 'auto']).optional(),
+  }),
+]);
+
+/** What OpenAI, xAI and Perplexity all take. Each adds its own tools and options. */
+export const responsesRequest = z.strictObject({
+  model: someText,
+  stream: z.literal(true),
+  store: z.boolean().optional(),
+  instructions: z.string().optional(),
+  max_output_tokens: z.int().min(16).optional(),
+  reasoning: z.strictObject({ effort: z.enum(['low', 'medium', 'high']) }).optional(),
+  input: z
+    .array(
+      z.strictObject({
+        type: z.literal('message'),
+        role: z.enum(['user', 'assistant']),
+        content: z.union([
+          z.string().transform(text => [{ type: 'input_text' as const, text }]),
+          z.array(partSchema),
+        ]),
+      })
+    )
+    .min(1),
+});
+
+export function questionOf({
+  model,
+  instructions,
+  input,
+}: z.infer<typeof responsesRequest>): Question {
+  const parts = input.at(-1)?.content ?? [];
+  return {
+    model,
+    instructions,
+    prompt: parts.find(part => part.type === 'input_text')?.text ?? '',
+    photo: parts.find(part => part.type === 'input_image')?.image_url,
+    isFollowUp: input.length > 1,
+  };
+}
+
+export function messageItem(text: string, annotations: object[] = []): Item {
+  const content = [{ type: 'output_text', text, annotations }];
+  return { type: 'message', role: 'assistant', status: 'completed', content };
+}
+
+export function responseOf(output: Item[]): ResponseBody {
+  const usage = { input_tokens: 120, output_tokens: 80 };
+  return { id: 'resp_stand_in', object: 'response', status: 'completed', output, usage };
+}
+
+/** A reply whose citations are links in the text, with offsets that count code points. */
+export function linkedReply(
+  answer: Answer,
+  cite: (page: NonNullable<Claim['cited']>) => { link: string; url: string; title: string }
+): ResponseBody {
+  const annotations = [];
+  let text = '';
+  for (const claim of claimsOf(answer)) {
+    text += claim.text;
+    if (!claim.cited) continue;
+    const { link, ...page } = cite(claim.cited);
+    const start_index = Array.from(text).length;
+    const end_index = start_index + Array.from(link).length;
+    annotations.push({ type: 'url_citation', ...page, start_index, end_index });
+    text += link;
+  }
+  const sources = answer.sources.map(({ url }) => ({ type: 'url', url }));
+  return responseOf([
+    ...(answer.narration ? [messageItem(answer.narration)] : []),
+    { type: 'web_search_call', status: 'completed', action: { type: 'search', sources } },
+    messageItem(text, annotations),
+  ]);
+}
+
+function more(delta: string): StreamEvent {
+  return { type: 'response.output_text.delta', content_index: 0, delta };
+}
+
+function events(response: ResponseBody): StreamEvent[] {
+  const opening = { ...response, status: 'in_progress', output: [], error: null, usage: null };
+  return [
+    { type: 'response.created', response: opening },
+    ...response.output.flatMap((item, output_index) => {
+      const { content } = item;
+      const tokens = (content ?? []).flatMap(part => tokensOf(part.text ?? ''));
+      const empty = content ? { ...item, content: [] } : item;
+      return [
+        { type: 'response.output_item.added', output_index, item: empty },
+        ...tokens.map(token => ({ ...more(token), output_index })),
+        { type: 'response.output_item.done', output_index, item },
+      ];
+    }),
+    { type: `response.${response.status}`, response },
+  ].map((event, sequence_number) => ({ ...event, sequence_number }));
+}
+
+export const responsesEndpoint: Omit<TextEndpoint, 'read' | 'reply' | 'refusal'> = {
+  group: 'text',
+  path: /^\/v1\/responses$/,
+  events,
+  more,
+};

@@ -1,0 +1,99 @@
+import type { IncomingHttpHeaders } from 'node:http';
+
+export type ProviderName = 'anthropic' | 'openai' | 'perplexity' | 'xai' | 'gemini';
+
+export interface Page {
+  url: string;
+  title: string;
+}
+
+/** `[n]` in the text cites `sources[n - 1]`, and goes out in the provider's own style. */
+export interface Answer {
+  text: string;
+  sources: Page[];
+  /** Said before the search. */
+  narration?: string | undefined;
+}
+
+/** What one call gets. Whatever a step leaves out is as in the demo. */
+export interface Step extends Partial<Answer> {
+  /** An HTTP error, with the provider's own error body unless `replay` gives one. */
+  status?: number;
+  /** The provider's way of declining on content grounds. */
+  refusal?: boolean;
+  /** The picture's bytes, or null for a 200 that holds none. */
+  image?: Buffer | null;
+  /** An array is sent as events. An unstreamed text reply is turned into events. */
+  replay?: object;
+  /** Nothing is sent until this settles. */
+  hold?: Promise<unknown>;
+  /** The second half of the reply waits for this. */
+  holdMidway?: Promise<unknown>;
+  /**
+   * `silent` sends nothing. After half of the reply, `stall` goes quiet, `cut` drops the
+   * connection, `unfinished` ends it cleanly, `drip` sends a letter every 20 ms for ever, and
+   * `endless` sends words as fast as they are read.
+   */
+  fault?: 'silent' | 'stall' | 'cut' | 'unfinished' | 'drip' | 'endless';
+}
+
+export interface Call {
+  provider: ProviderName;
+  target: 'first' | 'retry';
+  path: string;
+  headers: IncomingHttpHeaders;
+  /** The JSON, or a form's fields. */
+  body: Record<string, unknown>;
+  /** The connection closed before the reply was complete. */
+  aborted: boolean;
+  closed: Promise<void>;
+}
+
+/** What a stand-in understood of a call. */
+export interface Question {
+  model: string;
+  prompt: string;
+  photo?: Buffer | undefined;
+  isFollowUp?: boolean;
+  instructions?: string | undefined;
+}
+
+export interface JsonReply {
+  status: number;
+  body: object;
+}
+
+export interface StreamEvent {
+  type: string;
+  [field: string]: unknown;
+}
+
+interface EndpointBase {
+  path: RegExp;
+  /** Throws a ZodError for what the provider would reject. */
+  read(call: Call): Promise<Question> | Question;
+  refusal: JsonReply;
+}
+
+export interface TextEndpoint extends EndpointBase {
+  group: 'text';
+  reply(answer: Answer): object;
+  events(reply: object): StreamEvent[];
+  /** One more event of words, for a reply that never ends. */
+  more(words: string): StreamEvent;
+}
+
+export interface ImageEndpoint extends EndpointBase {
+  group: 'image';
+  reply(image: Buffer | null): object;
+}
+
+export type Endpoint = TextEndpoint | ImageEndpoint;
+
+export interface Protocol {
+  /** The part of the path that the provider's SDK expects in its base address. */
+  basePath: string;
+  badKey: JsonReply;
+  error(status: number, message: string): object;
+  endpoints: Endpoint[];
+}
