@@ -14,7 +14,7 @@ const keyFileSchema = z.object({ client_email: z.string(), private_key: z.string
 
 function readServiceAccount(text: string): ServiceAccount {
   // Between double quotes, dotenv turns the key's \n into line breaks, which JSON forbids.
-  const json = text.replace(/^["']|["']$|[\r\n]/g, '').replaceAll('\\"', '"');
+  const json = text.replace(/^["']|["']$|[\r\n]/g, '');
   const file = keyFileSchema.parse(JSON.parse(json));
   return { email: file.client_email, privateKey: readPrivateKey(file.private_key, 'rsa') };
 }

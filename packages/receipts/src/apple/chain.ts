@@ -16,7 +16,7 @@ export const CLOCK_SKEW_MS = MINUTE_MS;
 export type Chain = [leaf: X509Certificate, intermediate: X509Certificate, root: X509Certificate];
 
 function isIssuedBy(certificate: X509Certificate, issuer: X509Certificate): boolean {
-  return issuer.ca && certificate.issuer === issuer.subject && certificate.verify(issuer.publicKey);
+  return certificate.issuer === issuer.subject && certificate.verify(issuer.publicKey);
 }
 
 /** node:crypto cannot list a certificate's extensions. */
@@ -35,7 +35,9 @@ function isValidAt({ validFrom, validTo }: X509Certificate, time: number): boole
 export function verifyChain(chain: Chain, rootSha256: string, signedAt: number): void {
   const [leaf, intermediate, root] = chain;
   const isPinned = root.fingerprint256.replaceAll(':', '').toLowerCase() === rootSha256;
-  if (!isPinned || !isIssuedBy(intermediate, root) || !isIssuedBy(leaf, intermediate)) {
+  const isLinked =
+    isIssuedBy(intermediate, root) && intermediate.ca && isIssuedBy(leaf, intermediate);
+  if (!isPinned || !isLinked) {
     throw new InvalidReceipt("Its certificates do not lead to Apple's root.");
   }
   if (!hasMarker(leaf, LEAF_MARKER) || !hasMarker(intermediate, INTERMEDIATE_MARKER)) {

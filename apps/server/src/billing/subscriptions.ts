@@ -1,0 +1,77 @@
+import { createHash } from 'node:crypto';
+import type { Snapshot } from '@aside/receipts';
+import type { Db } from '../storage/schema';
+import { addHolderIfRoom, findBuyer, holdersOf, removeHolder } from './holders';
+import { merge, unheardState } from './merge';
+import type { SubscriptionRow } from './tables';
+
+type SubscriptionName = Pick<SubscriptionRow, 'isPublic' | 'store' | 'environment' | 'storeId'>;
+
+/** Gives the row, made if need be. Other processes wait for it until the transaction ends. */
+export function lockSubscription(
+  trx: Db,
+  { isPublic, store, environment, storeId }: SubscriptionName,
+  now: number
+): Promise<SubscriptionRow> {
+  const name = { isPublic, store, environment, storeId };
+  const id = createHash('sha256').update(Object.values(name).join(':')).digest('base64url');
+  const counts = { mustStopRenewal: 0, failedChecks: 0, evictions: 0 };
+  return trx
+    .insertInto('subscriptions')
+    .values({ id, ...name, ...unheardState(now), ...counts, refundedPayments: '[]' })
+    .onConflict(conflict => conflict.column('id').doUpdateSet({ storeId }))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+/** For a row that this transaction has locked. */
+export async function saveSubscription(
+  trx: Db,
+  { id, ...columns }: SubscriptionRow
+): Promise<void> {
+  await trx.updateTable('subscriptions').set(columns).where('id', '=', id).execute();
+}
+
+/** The end of a chain of replacements, whose links may have reached us in any order. */
+async function heirOf(trx: Db, row: SubscriptionRow, now: number): Promise<SubscriptionRow> {
+  if (row.replacedBy === null) return row;
+  const next = await trx
+    .selectFrom('subscriptions')
+    .selectAll()
+    .where('id', '=', row.replacedBy)
+    .executeTakeFirstOrThrow();
+  return heirOf(trx, await lockSubscription(trx, next, now), now);
+}
+
+async function replace(
+  trx: Db,
+  storeId: string,
+  heir: SubscriptionRow,
+  now: number
+): Promise<void> {
+  const old = await lockSubscription(trx, { ...heir, storeId }, now);
+  if (old.id === heir.id) return;
+  await saveSubscription(trx, { ...old, replacedBy: heir.id, checkAt: null });
+  for (const userId of (await holdersOf(trx, old.id)).reverse()) {
+    await removeHolder(trx, old.id, userId);
+    await addHolderIfRoom(trx, heir.id, userId, now);
+  }
+}
+
+/**
+ * Takes a snapshot into a locked row, and links the users whom it names. Purchases, notifications
+ * and checks all come through here. The caller saves the row that it gives.
+ */
+export async function applySnapshot(
+  trx: Db,
+  held: SubscriptionRow,
+  seen: Snapshot | undefined,
+  now: number
+): Promise<SubscriptionRow> {
+  if (!seen) return held;
+  const heir = await heirOf(trx, held, now);
+  const buyer = await findBuyer(trx, seen.accountToken);
+  if (buyer) await addHolderIfRoom(trx, heir.id, buyer, now);
+  if (seen.replaces) await replace(trx, seen.replaces, heir, now);
+  return merge(held, seen);
+}
