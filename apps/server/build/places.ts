@@ -15,9 +15,8 @@ function countryOf(featureId: string): string | undefined {
 function packTerritories(): Territory[] {
   return borders.features.flatMap(({ geometry, properties }) => {
     const country = countryOf(properties.id);
-    if (!geometry || !country) return [];
-    const polygons = geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates;
-    return polygons.map((polygon): Territory => {
+    if (geometry?.type !== 'MultiPolygon' || !country) return [];
+    return geometry.coordinates.map((polygon): Territory => {
       const lngs = polygon.flat().map(([lng]) => lng as number);
       const lats = polygon.flat().map(([, lat]) => lat as number);
       return {

@@ -8,6 +8,8 @@ export interface Photo {
 export interface Photos {
   /** Gives it upright, downscaled and re-encoded within `LIMITS`, or null if none was chosen. */
   pick(): Promise<Photo | null>;
+  /** An address that an image view can load. Rejects if the device's copy has gone. */
+  display(uri: string): Promise<string>;
   readBytes(uri: string): Promise<ArrayBuffer>;
   /** Removes the device's copy. */
   discard(uri: string): Promise<void>;

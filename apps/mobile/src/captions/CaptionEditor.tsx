@@ -1,0 +1,95 @@
+import { LIMITS, type AskResponse, type CaptionPosition } from '@aside/contract';
+import { Image } from 'expo-image';
+import { useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
+import { PixelRatio, StyleSheet, View } from 'react-native';
+import { api, ApiError } from '../api';
+import { capture } from '../device/capture';
+import { Banner, IconButton, SPACE } from '../ui';
+import { Caption } from './Caption';
+import { CaptionField } from './CaptionField';
+import { FullSize } from './FullSize';
+import { captionWords, isCaptionTooLong } from './lettering';
+import { useImageLoad } from './use-image-load';
+
+const NOT_LOADED = 'The image could not be loaded.';
+const TOO_LONG = `Shorten the caption to ${LIMITS.captionCharacters} characters.`;
+const TOGGLES = {
+  top: { label: 'Move caption to bottom', icon: 'captionTop', to: 'bottom' },
+  bottom: { label: 'Move caption to top', icon: 'captionBottom', to: 'top' },
+} as const;
+
+export interface CaptionEditorHandle {
+  /** Uploads the image with its caption drawn on, and gives its key. Nothing if it has none. */
+  upload(): Promise<string | undefined>;
+}
+
+interface CaptionEditorProps {
+  response: AskResponse;
+  caption: string;
+  position: CaptionPosition;
+  onChange: (change: { caption: string; position: CaptionPosition }) => void;
+  ref?: Ref<CaptionEditorHandle>;
+}
+
+export function CaptionEditor(props: CaptionEditorProps): ReactElement {
+  const { response, caption, position, onChange, ref } = props;
+  const stage = useRef<View>(null);
+  const load = useImageLoad(response.imageUrl);
+  const words = captionWords(caption);
+  const pixels = { width: response.imageWidth ?? 1, height: response.imageHeight ?? 1 };
+  const points = {
+    width: pixels.width / PixelRatio.get(),
+    height: pixels.height / PixelRatio.get(),
+  };
+  const { to, ...toggle } = TOGGLES[position];
+
+  useImperativeHandle(ref, () => ({
+    async upload() {
+      if (!words) return undefined;
+      if (isCaptionTooLong(caption)) throw new ApiError('invalid_request', TOO_LONG);
+      // Without the wait, a quick tap on Send would capture the caption over nothing.
+      if (!(await load.settled) || !stage.current) throw new ApiError('invalid_image', NOT_LOADED);
+      return api.upload(await capture(stage.current, pixels));
+    },
+  }));
+
+  return (
+    <View style={styles.editor}>
+      {load.hasFailed ? (
+        <Banner
+          tone="danger"
+          icon="photo"
+          title={NOT_LOADED}
+          action={{ label: 'Retry', onPress: load.retry }}
+        />
+      ) : (
+        <FullSize ref={stage} size={points}>
+          <Image
+            accessible
+            accessibilityLabel="Generated image"
+            source={response.imageUrl}
+            cachePolicy="none"
+            onDisplay={load.onDisplay}
+            onError={load.onError}
+            style={StyleSheet.absoluteFill}
+          />
+          {words !== '' && <Caption words={words} position={position} picture={points} />}
+        </FullSize>
+      )}
+      <CaptionField
+        value={caption}
+        onChange={typed => onChange({ caption: typed, position })}
+        trailing={
+          <IconButton
+            {...toggle}
+            variant="neutral"
+            disabled={!words}
+            onPress={() => onChange({ caption, position: to })}
+          />
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ editor: { gap: SPACE.md } });

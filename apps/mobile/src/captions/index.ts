@@ -1,0 +1,3 @@
+export { CaptionEditor, type CaptionEditorHandle } from './CaptionEditor';
+export { CaptionField } from './CaptionField';
+export { isCaptionTooLong } from './lettering';

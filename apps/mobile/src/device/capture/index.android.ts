@@ -1,0 +1,1 @@
+export { captureThroughFile as capture } from './through-file';

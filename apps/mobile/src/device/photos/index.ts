@@ -1,0 +1,35 @@
+import { File } from 'expo-file-system';
+import { launchImageLibrary } from 'react-native-image-picker';
+import { shrinkPhoto } from './shrink';
+import type { Photos } from './types';
+
+async function discard(uri: string): Promise<void> {
+  const file = new File(uri);
+  if (file.exists) file.delete();
+}
+
+export const photos: Photos = {
+  async pick() {
+    // With these options the picker only copies the file. Given a size or a lower quality it decodes
+    // the whole photo, which for 48 megapixels is more than an iOS extension's 120 MB.
+    const { didCancel, assets, errorCode } = await launchImageLibrary({
+      mediaType: 'photo',
+      quality: 1,
+      assetRepresentationMode: 'current',
+    });
+    if (didCancel) return null;
+    const original = assets?.[0]?.uri;
+    if (!original) throw new Error(`The photo picker failed: ${errorCode}`);
+    try {
+      return await shrinkPhoto(original);
+    } finally {
+      await discard(original);
+    }
+  },
+  async display(uri) {
+    if (!new File(uri).exists) throw new Error('The photo has gone from the cache.');
+    return uri;
+  },
+  readBytes: uri => new File(uri).arrayBuffer(),
+  discard,
+};

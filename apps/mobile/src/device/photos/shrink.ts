@@ -1,0 +1,40 @@
+import { LIMITS } from '@aside/contract';
+import { Directory, File, Paths } from 'expo-file-system';
+import ImageResizer from 'react-native-image-resizer';
+import type { Photo } from './types';
+import { encodeWithinLimit } from './within-limit';
+
+const NO_ROTATION = 0;
+const KEEP_METADATA = false;
+
+/** The iOS app and its extension share the saved draft, so its photo goes in their App Group. */
+function photoFolder(): Directory {
+  const [appGroup] = Object.values(Paths.appleSharedContainers);
+  const folder = appGroup
+    ? new Directory(appGroup, 'Library', 'Caches', 'photos')
+    : new Directory(Paths.cache, 'photos');
+  folder.create({ intermediates: true, idempotent: true });
+  return folder;
+}
+
+/** An upright copy within `LIMITS`, without the original's metadata, such as where it was taken. */
+export async function shrinkPhoto(uri: string): Promise<Photo> {
+  const resized = await encodeWithinLimit(
+    quality =>
+      ImageResizer.createResizedImage(
+        uri,
+        LIMITS.photoEdge,
+        LIMITS.photoEdge,
+        'JPEG',
+        Math.round(quality * 100),
+        NO_ROTATION,
+        undefined,
+        KEEP_METADATA,
+        { mode: 'contain', onlyScaleDown: true }
+      ),
+    tooLarge => new File(tooLarge.uri).delete()
+  );
+  const file = new File(resized.uri);
+  await file.move(photoFolder());
+  return { uri: file.uri, width: resized.width, height: resized.height };
+}

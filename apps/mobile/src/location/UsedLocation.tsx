@@ -1,0 +1,16 @@
+import type { AskRequest } from '@aside/contract';
+import type { ReactElement } from 'react';
+import { LocationLine } from './LocationLine';
+
+interface RequestProps {
+  request: Pick<AskRequest, 'usedLocation'>;
+}
+
+export function UsedLocation({ request }: RequestProps): ReactElement | null {
+  return request.usedLocation ? <LocationLine color="muted" text="Used your location" /> : null;
+}
+
+export function SendWarning({ request }: RequestProps): ReactElement | null {
+  if (!request.usedLocation) return null;
+  return <LocationLine color="warning" text="This answer may show where you are." />;
+}

@@ -1,0 +1,28 @@
+import { useState, type ReactElement } from 'react';
+import { photos } from '../device/photos';
+import type { Photo } from '../device/photos/types';
+import { IconButton, showNotice } from '../ui';
+
+interface AttachPhotoButtonProps {
+  onPicked: (photo: Photo) => void;
+}
+
+export function AttachPhotoButton({ onPicked }: AttachPhotoButtonProps): ReactElement {
+  const [isPicking, setPicking] = useState(false);
+
+  async function pick(): Promise<void> {
+    setPicking(true);
+    try {
+      const photo = await photos.pick();
+      if (photo) onPicked(photo);
+    } catch {
+      showNotice('That file couldn’t be opened as a photo. Try a JPEG or PNG.', 'error');
+    } finally {
+      setPicking(false);
+    }
+  }
+
+  return (
+    <IconButton label="Attach photo" icon="photo" busy={isPicking} onPress={() => void pick()} />
+  );
+}

@@ -1,0 +1,56 @@
+import { Image } from 'expo-image';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { photos } from '../device/photos';
+import type { Photo } from '../device/photos/types';
+import { IconButton, RADIUS, SPACE, Text, useTheme } from '../ui';
+import { PHOTO_GONE } from './upload-photo';
+
+const THUMBNAIL = 48;
+
+interface PhotoPreviewProps {
+  photo: Photo;
+  onRemove: () => void;
+}
+
+export function PhotoPreview({ photo: { uri }, onRemove }: PhotoPreviewProps): ReactElement {
+  const { colors } = useTheme();
+  const [found, setFound] = useState<Record<string, string | null>>({});
+  const isGone = found[uri] === null;
+
+  useEffect(() => {
+    void photos
+      .display(uri)
+      .catch(() => null)
+      .then(address => setFound(before => ({ ...before, [uri]: address })));
+  }, [uri]);
+
+  return (
+    <View style={[styles.chip, { backgroundColor: colors.fill }]}>
+      <Image
+        accessible
+        accessibilityLabel="Attached photo"
+        source={found[uri]}
+        cachePolicy="none"
+        style={[styles.thumbnail, { backgroundColor: colors.border }]}
+      />
+      <Text variant="noteStrong" color={isGone ? 'danger' : 'text'} style={styles.words}>
+        {isGone ? PHOTO_GONE : 'Photo'}
+      </Text>
+      <IconButton small label="Remove photo" icon="close" onPress={onRemove} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    padding: SPACE.xs,
+    borderRadius: RADIUS.surface,
+  },
+  thumbnail: { width: THUMBNAIL, height: THUMBNAIL, borderRadius: RADIUS.control },
+  words: { flexShrink: 1, marginStart: SPACE.md },
+});

@@ -1,0 +1,3 @@
+export { AttachPhotoButton } from './AttachPhotoButton';
+export { PhotoPreview } from './PhotoPreview';
+export { uploadPhoto } from './upload-photo';
