@@ -1,18 +1,19 @@
 import { isBlank, tidyText, type Source } from '@aside/contract';
 import type { Citation, Passage, RawAnswer } from '../providers/adapter';
 import { linkedAddresses, pin, PIN_CHARACTERS, renumber } from './markers';
-import { CITATION_LINK, CONTROL_MARK } from './marks';
+import { CITATION_LINK, CONTROL_MARK, TYPED_NUMBER } from './marks';
 import { SourceList } from './source-list';
 
 const CONTROL_MARKS = new RegExp(CONTROL_MARK, 'g');
 const CITATION_LINKS = new RegExp(CITATION_LINK, 'g');
+const CITES_BY_NUMBER = new RegExp(TYPED_NUMBER);
 /** Stands in for a pin's own characters until the offsets have been used. */
 const STRAY_CONTROL = '\uE203';
 const FENCES = ['```', '~~~'];
 
 /** "Let me look that up" comes before a search, and cites nothing. */
-function isNarration({ isBeforeSearch, citations }: Passage): boolean {
-  return isBeforeSearch && citations.length === 0;
+function isNarration({ isBeforeSearch, citations, text }: Passage): boolean {
+  return isBeforeSearch && citations.length === 0 && !CITES_BY_NUMBER.test(text);
 }
 
 /** Beside the last cited word: not on the next line, and not outside a table's last cell. */

@@ -8,7 +8,7 @@ const FENCE_TICKS = 3;
 const OPENING = /[`[(<【\uE200-\uE206\n]/g;
 const TICKS = /`+/y;
 const LINK = new RegExp(CITATION_LINK, 'y');
-const NUMBER = new RegExp(String.raw`\[\d\d?\]|(?=\[w)(?:${TYPED_NUMBER})`, 'y');
+const NUMBER = new RegExp(String.raw`\[[1-9]\d?\]|(?=\[w)(?:${TYPED_NUMBER})`, 'y');
 const CONTROL = new RegExp(CONTROL_MARK, 'y');
 const PARTIAL = new RegExp(UNFINISHED, 'y');
 

@@ -45,7 +45,7 @@ function requestFor(call: TextCall, extras: Extras): ResponseCreateParamsStreami
 }
 
 function isSearch(item: Item): boolean {
-  return item.type.endsWith('_call');
+  return item.type.endsWith('_call') || item.type === 'search_results';
 }
 
 function isCommentary(item: Item): boolean {
@@ -68,7 +68,9 @@ function citationsOf({ text, annotations }: ResponseOutputText): Citation[] {
 }
 
 function passagesOf(items: Item[]): Passage[] {
-  const lastSearch = items.findLastIndex(isSearch);
+  // Results that are listed after the last message do not make narration of it.
+  const lastMessage = items.findLastIndex(item => item.type === 'message');
+  const lastSearch = items.findLastIndex((item, at) => at < lastMessage && isSearch(item));
   return items.flatMap((item, at) => {
     if (item.type !== 'message' || isCommentary(item)) return [];
     if (item.content.some(part => part.type === 'refusal')) throw new Fault('refused');

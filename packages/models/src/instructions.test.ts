@@ -1,0 +1,101 @@
+import { IMAGE_MODEL_IDS, TEXT_MODEL_IDS } from '@aside/contract';
+import { describe, expect, it } from 'vitest';
+import { startRig } from './testing';
+
+const AT_SEA = { lat: 48.584, lng: 7.746, accuracyM: 20 };
+const NAMES = { city: 'Strasbourg', region: 'Grand Est', country: 'FR' };
+const PLACE = { ...AT_SEA, ...NAMES };
+const timezone = 'Europe/Paris';
+
+async function sent(model, ask = {}) {
+  const rig = await startRig();
+  expect((await rig.ask(model, ask)).type).not.toBe('failed');
+  const { body } = rig.standIns.calls[0];
+  return {
+    body,
+    instructions: body.system ?? body.instructions,
+    messages: body.messages ?? body.input,
+    location: body.tools?.find(tool => tool.name ?? tool.type === 'web_search').user_location,
+  };
+}
+
+const approximate = { type: 'approximate', timezone };
+const coordinates = { latitude: 48.584, longitude: 7.746 };
+
+describe.each([
+  ['text_a', { ...approximate, ...NAMES }, approximate, undefined],
+  ['text_b', { ...approximate, ...NAMES }, approximate, { type: 'approximate' }],
+  ['text_c', { ...coordinates, ...NAMES }, coordinates, undefined],
+  ['text_d', { ...coordinates, ...NAMES }, coordinates, undefined],
+  ['text_e', undefined, undefined, undefined],
+])('what %s receives', (model, inTown, atSea, withNone) => {
+  it('in a town: its own field, and a line with the local time', async () => {
+    const { location, instructions } = await sent(model, { place: PLACE });
+    expect(location).toEqual(inTown);
+    expect(instructions).toContain(
+      'They are near Strasbourg, Grand Est, France (latitude 48.584, longitude 7.746, to within 100 m).'
+    );
+    expect(instructions).toMatch(/Wednesday,? 6 January 2027 at 19:30 \(Europe\/Paris\)/);
+  });
+
+  it('at sea: no names', async () => {
+    const { location, instructions } = await sent(model, { place: AT_SEA });
+    expect(location).toEqual(atSea);
+    expect(instructions).toContain('They are at latitude 48.584, longitude 7.746');
+  });
+
+  it('with no location: the time, and nothing to guess a country from', async () => {
+    const { location, instructions } = await sent(model, { timezone: 'Pacific/Auckland' });
+    expect(location).toEqual(withNone);
+    expect(instructions).toContain('7 January 2027 at 07:30');
+    expect(instructions).toContain('You do not know where they are');
+  });
+
+  it('for a follow-up: the earlier exchange, without its markers', async () => {
+    const sources = [{ index: 1, title: 'Hours', url: 'https://a.example/', domain: 'a.example' }];
+    const context = [
+      { question: null, answer: 'It opens at 9 [1]. Use `a[1]`.', sources },
+      { question: 'Draw it', answer: '', sources: [] },
+    ];
+    const { messages } = await sent(model, { context, prompt: 'And Sundays?' });
+    expect(messages).toMatchObject([
+      { role: 'user' },
+      {
+        role: 'assistant',
+        content: 'It opens at 9. Use `a[1]`.\n\nSources:\n- Hours: https://a.example/',
+      },
+      { role: 'user', content: 'Draw it' },
+      { role: 'assistant', content: '(A picture.)' },
+      { role: 'user', content: [{ text: 'And Sundays?' }] },
+    ]);
+  });
+});
+
+it('gives each text slot a character of its own', async () => {
+  const all = await Promise.all(TEXT_MODEL_IDS.map(model => sent(model)));
+  expect(new Set(all.map(({ instructions }) => instructions)).size).toBe(5);
+});
+
+it("asks again without the search tool's location when a country is not covered", async () => {
+  const { standIns, ask } = await startRig();
+  const error = { type: 'invalid_request_error', message: 'Country code FR is not supported' };
+  standIns.script({ status: 400, replay: { error } });
+  expect(await ask('text_a', { place: PLACE })).toMatchObject({ type: 'text' });
+  expect(standIns.calls[1].body.tools[0]).not.toHaveProperty('user_location');
+  expect(standIns.calls[1].body.system).toContain('Strasbourg');
+});
+
+describe.each(IMAGE_MODEL_IDS)('%s', model => {
+  it('never receives a location', async () => {
+    const { body } = await sent(model, { place: PLACE });
+    expect(JSON.stringify(body)).not.toMatch(/Strasbourg|48\.584|Paris/);
+  });
+
+  it('is told what a follow-up follows', async () => {
+    const context = [{ question: 'Tallest tree?', answer: 'A redwood.[1]', sources: [] }];
+    const { body } = await sent(model, { context, prompt: 'Draw it' });
+    expect(body.prompt ?? body.contents[0].parts[0].text).toMatch(
+      /^Draw it\n.*Tallest tree\?\nA redwood\.$/s
+    );
+  });
+});

@@ -1,0 +1,101 @@
+import { IMAGE_MODEL_IDS, TEXT_MODEL_IDS } from '@aside/contract';
+import sharp from 'sharp';
+import { describe, expect, it } from 'vitest';
+import { startRig } from '../testing';
+
+const photo = await sharp({ create: { width: 80, height: 60, channels: 3, background: 'green' } })
+  .jpeg()
+  .toBuffer();
+
+const sources = [
+  { url: 'https://www.one.example/opening-hours', title: 'Opening hours' },
+  { url: 'https://two.example/wiki/Bridge_(Sydney)?page=2', title: 'Bridge (Sydney)' },
+];
+
+describe.each(TEXT_MODEL_IDS)('%s', model => {
+  it('turns its own style of citation into markers that match the list', async () => {
+    const { standIns, start } = await startRig();
+    standIns.script({ text: '🌉 橋は1932年に開通。[2] It opens at 9.[1][2]', sources });
+    const run = start(model);
+    const outcome = await run.outcome;
+    expect(outcome).toMatchObject({ text: '🌉 橋は1932年に開通。[1] It opens at 9.[2][1]' });
+    expect(outcome.sources).toMatchObject([
+      { index: 1, url: sources[1].url, domain: 'two.example' },
+      { index: 2, url: sources[0].url, domain: 'one.example', title: 'Opening hours' },
+    ]);
+    expect(run.draft).toBe('🌉 橋は1932年に開通。 It opens at 9.');
+  });
+
+  it('drops what the model says before it searches', async () => {
+    const { standIns, start } = await startRig();
+    standIns.script({ narration: 'Let me look that up.', text: 'Yes.', sources });
+    const run = start(model);
+    expect(await run.outcome).toMatchObject({ text: 'Yes.' });
+    expect(run.draft).toBe('Yes.');
+  });
+
+  it('records tokens, and may have no sources', async () => {
+    const { standIns, ask } = await startRig();
+    standIns.script({ text: 'Four.' });
+    expect(await ask(model)).toEqual({
+      type: 'text',
+      text: 'Four.',
+      sources: [],
+      tokensIn: 120,
+      tokensOut: 80,
+    });
+  });
+
+  it('sends a photo, and answers in text', async () => {
+    const { standIns, ask } = await startRig();
+    expect(await ask(model, { photo })).toMatchObject({ text: expect.stringContaining('photo') });
+    expect(JSON.stringify(standIns.calls[0].body)).toContain(photo.toString('base64'));
+  });
+});
+
+const forced = {
+  tool_choice: { type: 'web_search' },
+  tools: [{ type: 'web_search' }],
+  store: false,
+};
+
+it.each([
+  ['text_a', { model: 'claude-sonnet-5-6', tools: [{ name: 'web_search' }] }],
+  ['text_b', { ...forced, model: 'gpt-6.1-terra', tool_choice: 'required' }],
+  ['text_c', { ...forced, model: 'google/gemini-4-carbon' }],
+  ['text_d', { ...forced, model: 'perplexity/sonar' }],
+  ['text_e', { tools: [{ type: 'x_search' }, { type: 'web_search' }], store: false }],
+] as const)('%s has search on, and storage off where there is a switch', async (model, body) => {
+  const { standIns, ask } = await startRig();
+  await ask(model);
+  expect(standIns.calls[0].body).toMatchObject(body);
+});
+
+describe.each(IMAGE_MODEL_IDS)('%s', model => {
+  it("returns the provider's picture, and records tokens", async () => {
+    const { standIns, ask } = await startRig();
+    standIns.script({ image: photo });
+    expect(await ask(model)).toMatchObject({ type: 'image', bytes: photo, tokensIn: 20 });
+  });
+
+  it('edits a photo, and asks that it is not stored', async () => {
+    const { standIns, ask } = await startRig();
+    const { bytes } = await ask(model, { photo });
+    expect(await sharp(bytes).metadata()).toMatchObject({ width: 1024, height: 768 });
+    expect(String(standIns.calls[0].body.store)).toBe('false');
+  });
+
+  it('fails when a 200 holds no image', async () => {
+    const { standIns, ask } = await startRig();
+    standIns.script({ image: null });
+    expect(await ask(model)).toMatchObject({ type: 'failed' });
+  });
+});
+
+it("takes Gemini's last image, even one that is flagged as a thought", async () => {
+  const { standIns, ask } = await startRig();
+  const image = (data: string) => ({ thought: true, inlineData: { data: btoa(data) } });
+  const parts = [{ text: 'Sketching' }, image('draft'), image('final')];
+  standIns.script({ replay: { candidates: [{ content: { parts }, finishReason: 'STOP' }] } });
+  expect(await ask('image_b')).toMatchObject({ bytes: Buffer.from('final') });
+});

@@ -1,0 +1,40 @@
+import { MODEL_IDS, SLOTS } from '@aside/contract';
+import { expect, it } from 'vitest';
+import { canServe, createModels, DEFAULT_SLOTS } from '.';
+import { PATIENCE } from './testing';
+
+const list = (slots = {}) =>
+  createModels({
+    accounts: { openai: { key: 'key' } },
+    slots: { ...DEFAULT_SLOTS, ...slots },
+    patience: PATIENCE,
+    answerUnits: 1,
+    warn() {},
+  }).list();
+
+it('lists all seven slots, of which only those with a key are available', () => {
+  expect(list().map(({ label }) => label)).toEqual(MODEL_IDS.map(id => SLOTS[id].label));
+  expect(list().filter(({ available }) => available)).toMatchObject([
+    { id: 'text_b', provider: 'OpenAI' },
+    { id: 'image_a', provider: 'OpenAI' },
+  ]);
+});
+
+it('names a slot after the model that the operator put in it', () => {
+  const models = list({
+    text_a: { provider: 'openai', model: 'gpt-6.2-sol' },
+    text_b: { provider: 'perplexity', model: 'maker/new-model' },
+    text_e: { provider: 'perplexity', model: 'anthropic/claude-opus-5-6' },
+  });
+  expect(models[0]).toMatchObject({ label: 'GPT', available: true });
+  expect(models[1]).toMatchObject({ label: 'new-model', available: false });
+  expect(models[4]).toMatchObject({
+    label: 'Claude',
+    provider: 'Perplexity',
+    description: 'Real-time insights from the web',
+  });
+});
+
+it("never sends text to Google's own API", () => {
+  expect([canServe('gemini', 'text'), canServe('gemini', 'image')]).toEqual([false, true]);
+});
