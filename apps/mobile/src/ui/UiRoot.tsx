@@ -16,12 +16,18 @@ import { ThemeContext, type Theme } from './theme';
 
 /** Twice the size is what WCAG asks for, and the most that a chat's drawer has room for. */
 const MAX_FONT_SCALE = 2;
+const LARGE_FROM = 1.15;
 
 function useSystemTheme(): Theme {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const fontScale = useSyncExternalStore(environment.onForeground, environment.fontScale);
   return useMemo(
-    () => ({ scheme, colors: PALETTES[scheme], fontScale: Math.min(fontScale, MAX_FONT_SCALE) }),
+    () => ({
+      scheme,
+      colors: PALETTES[scheme],
+      fontScale: Math.min(fontScale, MAX_FONT_SCALE),
+      isLargeText: fontScale > LARGE_FROM,
+    }),
     [scheme, fontScale]
   );
 }

@@ -32,12 +32,15 @@ export interface Theme {
   scheme: 'light' | 'dark';
   colors: Palette;
   fontScale: number;
+  /** Large enough that a crowded row should drop what it can do without. */
+  isLargeText: boolean;
 }
 
 export const ThemeContext = createContext<Theme>({
   scheme: 'light',
   colors: PALETTES.light,
   fontScale: 1,
+  isLargeText: false,
 });
 
 export function useTheme(): Theme {

@@ -1,0 +1,91 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AskFlow } from './ask/AskFlow';
+import { dispatch, startFollowUp } from './ask/use-ask';
+import { CardDetail, shareTokenOf } from './cards';
+import { ErrorBoundary, startCrashReports } from './crash';
+import { chatHost } from './device/chat-host';
+import { showNotice, UiRoot } from './ui';
+import { useSession } from './user';
+
+startCrashReports();
+
+function Screens(): ReactElement {
+  const [shareToken, setShareToken] = useState<string | null>(null);
+
+  useEffect(() => {
+    let presentation = chatHost.initialPresentation;
+    return chatHost.subscribe(event => {
+      if (event.type === 'cardOpened') {
+        const token = shareTokenOf(event.url);
+        if (token) setShareToken(token);
+        else showNotice('That card could not be opened.', 'error');
+      }
+      if (event.type === 'prefilled') setShareToken(null);
+      if (event.type === 'presented' && event.presentation !== presentation) {
+        presentation = event.presentation;
+        if (presentation === 'compact') setShareToken(null);
+      }
+    });
+  }, []);
+
+  return (
+    <>
+      {/* It stays mounted beneath a card, so that it misses none of the host's events. */}
+      <View style={shareToken ? styles.hidden : styles.fills}>
+        <AskFlow host={chatHost} />
+      </View>
+      {shareToken && (
+        <CardDetail
+          shareToken={shareToken}
+          onClose={() => setShareToken(null)}
+          onFollowUp={followUp => {
+            startFollowUp(followUp);
+            setShareToken(null);
+          }}
+        />
+      )}
+    </>
+  );
+}
+
+function InsetScreens(): ReactElement {
+  const { top, bottom: homeBar, left, right } = useSafeAreaInsets();
+  const [keyboard, setKeyboard] = useState(0);
+  // The keyboard covers the home bar.
+  const bottom = Math.max(keyboard, homeBar);
+  const padding = {
+    paddingTop: top,
+    paddingBottom: bottom,
+    paddingLeft: left,
+    paddingRight: right,
+  };
+
+  useEffect(
+    () => chatHost.subscribe(event => event.type === 'keyboard' && setKeyboard(event.inset)),
+    []
+  );
+
+  return (
+    <UiRoot insets={{ top, bottom }}>
+      <View style={[styles.fills, padding]}>
+        <ErrorBoundary onReset={() => dispatch({ type: 'cleared' })}>
+          <Screens />
+        </ErrorBoundary>
+      </View>
+    </UiRoot>
+  );
+}
+
+/** What the chat's drawer shows: the ask flow, or a card that was tapped in the thread. */
+export function ExtensionRoot(): ReactElement {
+  useSession();
+  return (
+    <SafeAreaProvider>
+      <InsetScreens />
+    </SafeAreaProvider>
+  );
+}
+
+const styles = StyleSheet.create({ fills: { flex: 1 }, hidden: { display: 'none' } });

@@ -1,0 +1,74 @@
+import { LIMITS, type RequestKind } from '@aside/contract';
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import { edit, useAsk, useCanSubmit } from '../ask/use-ask';
+import { FIELD_SHAPE, IconButton, SPACE, Text, TextField, Touchable, useTheme } from '../ui';
+
+const PLACEHOLDERS: Record<RequestKind, string> = {
+  text: 'Ask anything',
+  vision: 'Ask about this photo',
+  image: 'Describe an image',
+  image_edit: 'Describe the change',
+};
+
+interface PromptFieldProps {
+  kind: RequestKind;
+  isCompact: boolean;
+  onWantsKeyboard: () => void;
+  onSubmit: () => void;
+  ref: Ref<TextInput>;
+}
+
+export function PromptField({
+  kind,
+  isCompact,
+  onWantsKeyboard,
+  onSubmit,
+  ref,
+}: PromptFieldProps): ReactElement {
+  const { colors } = useTheme();
+  const prompt = useAsk(state => state.draft.prompt);
+  const canSubmit = useCanSubmit();
+  const placeholder = PLACEHOLDERS[kind];
+  const ask = (
+    <IconButton icon="send" label="Ask" variant="filled" disabled={!canSubmit} onPress={onSubmit} />
+  );
+
+  if (isCompact) {
+    return (
+      <View style={styles.row}>
+        <Touchable
+          label="Prompt"
+          onPress={onWantsKeyboard}
+          style={[styles.pill, { backgroundColor: colors.surface, borderColor: colors.border }]}
+        >
+          <Text numberOfLines={1} color={prompt ? 'text' : 'muted'}>
+            {prompt || placeholder}
+          </Text>
+        </Touchable>
+        {ask}
+      </View>
+    );
+  }
+  return (
+    <TextField
+      ref={ref}
+      label="Prompt"
+      multiline
+      placeholder={placeholder}
+      value={prompt}
+      limit={LIMITS.promptCharacters}
+      onChangeText={text => edit({ prompt: text })}
+      enterKeyHint="send"
+      // Makes Return submit a multiline field. react-native-web has no `submitBehavior`.
+      blurOnSubmit
+      onSubmitEditing={() => canSubmit && onSubmit()}
+      trailing={ask}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACE.sm },
+  pill: { ...FIELD_SHAPE, flex: 1 },
+});

@@ -1,0 +1,70 @@
+import { APP_NAME } from '@aside/contract';
+import type { ReactElement } from 'react';
+import { useAttempt } from '../cards/use-attempt';
+import { environment } from '../device/environment';
+import { openLink } from '../result/open-link';
+import { Banner, Button, Group, Row, Sheet, Text } from '../ui';
+import { useModels } from '../user';
+import { giveConsent } from './consent';
+import { recipientsOf } from './recipients';
+
+interface ConsentSheetProps {
+  visible: boolean;
+  onAgreed: () => void;
+  onClose: () => void;
+}
+
+/** Both stores require it before anything reaches a third party's model. */
+export function ConsentSheet({ visible, onAgreed, onClose }: ConsentSheetProps): ReactElement {
+  const { demo, models } = useModels();
+  const attempt = useAttempt();
+  const recipients = recipientsOf(models);
+
+  return (
+    <Sheet
+      visible={visible}
+      title="Before you ask"
+      onClose={onClose}
+      footer={
+        <>
+          {attempt.error && (
+            <Banner tone="danger" title="Nothing was sent" detail={attempt.error} />
+          )}
+          <Button
+            label="Agree and ask"
+            busy={attempt.busy}
+            disabled={recipients.length === 0}
+            onPress={() => attempt.run(() => giveConsent().then(onAgreed))}
+          />
+          <Button label="Not now" variant="plain" onPress={onClose} />
+        </>
+      }
+    >
+      <Text>
+        Your prompt, and any photo or location that you add, goes to the company that runs the model
+        you pick. {APP_NAME} cannot read your chat.
+      </Text>
+      {demo && (
+        <Banner
+          tone="warning"
+          icon="info"
+          title="This is a demo"
+          detail="Stand-ins answer, so nothing reaches these companies."
+        />
+      )}
+      <Group>
+        {recipients.map(({ provider, labels }) => (
+          <Row key={provider} title={provider} value={labels.join(', ')} />
+        ))}
+      </Group>
+      <Group footer="You can withdraw this in the app, under Account.">
+        <Row
+          role="link"
+          icon="shield"
+          title="Privacy policy"
+          onPress={() => openLink(`${environment.serverUrl}/privacy`)}
+        />
+      </Group>
+    </Sheet>
+  );
+}

@@ -1,0 +1,63 @@
+import { isImageModel, type Source } from '@aside/contract';
+import { useDeferredValue, type ReactElement } from 'react';
+import type { Step } from '../ask/state';
+import { cancel, useAsk, useModel } from '../ask/use-ask';
+import { LocationNote } from '../location';
+import { Button, Skeleton, Spinner } from '../ui';
+import { OfflineBanner, useModels } from '../user';
+import { Exchange } from './Exchange';
+import { MarkdownText } from './markdown/MarkdownText';
+import { ModelLine } from './ModelLine';
+
+/** Sources come with the finished answer. */
+const NO_SOURCES: Source[] = [];
+const PICTURE_HEIGHT = 280;
+
+const ACTIVITIES: Record<Exclude<Step, 'asking'>, string> = {
+  uploading: 'Uploading your photo…',
+  locating: 'Waiting for your location…',
+  reopening: 'Catching up…',
+};
+
+interface GeneratingProps {
+  step: Step;
+  words: string;
+  isCompact: boolean;
+}
+
+export function Generating({ step, words, isCompact }: GeneratingProps): ReactElement {
+  const prompt = useAsk(state => state.draft.prompt);
+  const isDemo = useModels(state => state.demo);
+  const model = useModel();
+  // Parsing a long answer must not hold up a tap on Cancel.
+  const text = useDeferredValue(words);
+  const makesImage = isImageModel(model.id);
+  const work = makesImage ? 'Drawing…' : words ? 'Writing…' : 'Thinking…';
+
+  return (
+    <Exchange
+      prompt={isCompact ? undefined : prompt}
+      footer={
+        <>
+          <OfflineBanner />
+          {step === 'locating' && <LocationNote />}
+          <Button label="Cancel" variant="neutral" onPress={cancel} />
+        </>
+      }
+    >
+      <ModelLine
+        model={model.id}
+        modelLabel={model.label}
+        demo={isDemo}
+        detail={step === 'asking' ? work : ACTIVITIES[step]}
+      >
+        <Spinner label={`Waiting for ${model.label}`} />
+      </ModelLine>
+      {text ? (
+        <MarkdownText text={text} sources={NO_SOURCES} />
+      ) : (
+        <Skeleton label="Generating" {...(makesImage && { block: PICTURE_HEIGHT, lines: 0 })} />
+      )}
+    </Exchange>
+  );
+}
