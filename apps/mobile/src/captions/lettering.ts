@@ -49,8 +49,9 @@ export function outlineOffsets(fontSize: number): { x: number; y: number }[] {
   });
 }
 
+// A pictograph, or anything that a selector or skin tone makes one, and then whatever joins it.
 const EMOJI =
-  /((?:\p{Emoji_Presentation}|.\uFE0F\u20E3?|\p{Extended_Pictographic}(?=\p{Emoji_Modifier}))(?:\u200D?(?:\p{Emoji_Presentation}|\p{Extended_Pictographic}\uFE0F?)|[\uFE0F\u{E0020}-\u{E007F}])*)/u;
+  /((?:.[\uFE0F\p{Emoji_Modifier}]|\p{Emoji_Presentation})(?:\u200D.|\uFE0F|\u20E3|\p{Emoji_Presentation}|[\u{E0020}-\u{E007F}])*)/u;
 
 /** Words at the even places, and emoji at the odd ones. */
 export function splitAtEmoji(words: string): string[] {

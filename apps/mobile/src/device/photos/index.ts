@@ -18,12 +18,13 @@ export const photos: Photos = {
       assetRepresentationMode: 'current',
     });
     if (didCancel) return null;
-    const original = assets?.[0]?.uri;
-    if (!original) throw new Error(`The photo picker failed: ${errorCode}`);
+    const { uri, originalPath } = assets?.[0] ?? {};
+    if (!uri) throw new Error(`The photo picker failed: ${errorCode}`);
     try {
-      return await shrinkPhoto(original);
+      return await shrinkPhoto(uri);
     } finally {
-      await discard(original);
+      // The picker's copy still says where it was taken. Old Android galleries give the original.
+      if (uri !== originalPath) await discard(uri);
     }
   },
   async display(uri) {
