@@ -101,8 +101,8 @@ function CardBody({ state, retry }: { state: CardState; retry: () => void }): Re
         />
       );
     case 'open': {
-      const { response, model, modelLabel, demo, createdAt } = state.card;
-      const detail = formatMoment(createdAt, Date.now());
+      const { response, model, modelLabel, demo, answeredAt } = state.card;
+      const detail = formatMoment(answeredAt, Date.now());
       return <ResponseView {...{ response, model, modelLabel, demo, detail }} />;
     }
   }

@@ -31,7 +31,7 @@ export const cardSchema = z
   .meta({ id: 'Card' });
 
 export const openedCardSchema = cardSchema
-  .extend({ response: responseSchema })
+  .extend({ answeredAt: timeField, response: responseSchema })
   .meta({ id: 'OpenedCard' });
 
 export const newReportSchema = z.object({

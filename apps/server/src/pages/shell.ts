@@ -1,0 +1,81 @@
+import { createHash } from 'node:crypto';
+import { APP_NAME, PALETTES } from '@aside/contract';
+import { html, raw, type Html } from './html';
+import { ICON_FILE, MARK_SHAPES } from './icon';
+import { STYLES } from './styles';
+
+const POLICY = [
+  "default-src 'none'",
+  `style-src 'sha256-${createHash('sha256').update(STYLES).digest('base64')}'`,
+  "img-src 'self'",
+  "form-action 'self'",
+  "base-uri 'none'",
+  "frame-ancestors 'self'",
+];
+
+/** For every page. No cache may keep one, or it would outlive its deletion. */
+export const PAGE_HEADERS = {
+  'Content-Type': 'text/html; charset=utf-8',
+  'Content-Security-Policy': POLICY.join('; '),
+  'Cache-Control': 'no-store',
+  'Referrer-Policy': 'no-referrer',
+  'X-Content-Type-Options': 'nosniff',
+  'X-Robots-Tag': 'noindex',
+};
+
+export const MARK = raw(`<svg viewBox="0 0 24 24" aria-hidden="true">${MARK_SHAPES}</svg>`);
+
+interface Page {
+  title: string;
+  /** Comes first, as some link previews read only the start of a page. */
+  head?: Html;
+  /** The inside of `<main>`. The classes `panel` and `prose` give a surface and reading type. */
+  body: Html;
+}
+
+export function renderPage({ title, head, body }: Page): string {
+  return String(
+    html`<!doctype html>
+      <html lang="en">
+        <head>
+          <meta charset="utf-8" />
+          ${head}
+          <title>${title}</title>
+          <meta name="viewport" content="width=device-width,initial-scale=1" />
+          <meta name="robots" content="noindex" />
+          <meta name="referrer" content="no-referrer" />
+          ${Object.entries(PALETTES).map(
+            ([scheme, { background }]) =>
+              html`<meta
+                name="theme-color"
+                media="(prefers-color-scheme:${scheme})"
+                content="${background}"
+              />`
+          )}
+          <link rel="icon" href="/${ICON_FILE}" />
+          <link rel="apple-touch-icon" href="/${ICON_FILE}" />
+          ${raw(`<style>${STYLES}</style>`)}
+        </head>
+        <body>
+          <main>${body}</main>
+          <footer>
+            <p class="brand">${MARK}${APP_NAME}</p>
+            <a href="/privacy">Privacy</a>
+            <a href="/terms">Terms</a>
+          </footer>
+        </body>
+      </html>`
+  );
+}
+
+/** A page that says one thing. */
+export function renderNotice(title: string, detail: Html): string {
+  return renderPage({
+    title,
+    body: html`<div class="panel notice">
+      <span class="mark">${MARK}</span>
+      <h1>${title}</h1>
+      ${detail}
+    </div>`,
+  });
+}

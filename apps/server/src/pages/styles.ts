@@ -1,0 +1,103 @@
+import { PALETTES, SLOTS, type Palette } from '@aside/contract';
+
+function variables(palette: Palette): string {
+  return Object.entries(palette)
+    .map(([name, color]) => `--${name}:${color}`)
+    .join(';');
+}
+
+const FRAME = `
+:root { color-scheme: light dark; ${variables(PALETTES.light)} }
+@media (prefers-color-scheme: dark) { :root { ${variables(PALETTES.dark)} } }
+* { box-sizing: border-box; margin: 0 }
+body {
+  max-width: 46rem; margin: auto; padding: 12px; background: var(--background); color: var(--text);
+  font: 1.0625rem/1.6 system-ui, sans-serif; overflow-wrap: break-word; -webkit-text-size-adjust: 100%;
+  --pad: 18px
+}
+@media (min-width: 40rem) { body { padding-top: 48px; --pad: 36px } }
+a { color: var(--accent); text-underline-offset: .15em }
+a:active, button:active, summary:active { opacity: .6 }
+:focus-visible { outline: 2px solid var(--accent); outline-offset: 2px }
+svg { width: 24px; fill: none; stroke: currentColor; stroke-width: 2; stroke-linecap: round }
+h1, h2, h3 { line-height: 1.3 }
+small, footer, .note { font-size: .8125rem; color: var(--muted) }
+.panel { padding: var(--pad); background: var(--surface); border: 1px solid var(--border); border-radius: 18px }
+footer { display: flex; align-items: center; gap: 16px; padding: 8px var(--pad) 24px }
+footer a { color: inherit; padding: 12px 0 }
+.brand { display: flex; gap: 4px; margin-right: auto; font-size: .9375rem; font-weight: 600; color: var(--accent) }
+.mark { display: grid; place-items: center; flex: none; width: 42px; height: 42px; border-radius: 13px; background: var(--fill) }
+.notice { display: grid; justify-items: center; gap: 12px; margin-top: 12vh; padding-block: 48px; text-align: center }
+.notice h1 { font-size: 1.375rem }
+.notice p { color: var(--muted) }
+`;
+
+const PROSE = `
+.prose > * + *, .prose blockquote > * + *, .prose li > p + p { margin-top: .85em }
+.prose :is(h2, h3, h4, h5, h6) { font-size: 1em }
+.prose h2 { font-size: 1.15em }
+.prose > * + :is(h2, h3) { margin-top: 1.4em }
+.prose :is(ul, ol) { padding-inline-start: 1.5em }
+.prose li { margin-top: .3em }
+.prose ::marker { color: var(--muted) }
+.prose[dir=rtl], .prose[lang=ja] { line-height: 1.8 }
+strong, th { font-weight: 650 }
+blockquote { padding-inline-start: 1em; border-inline-start: 3px solid var(--border); color: var(--muted) }
+hr { border: 0; border-top: 1px solid var(--border) }
+code { padding: .1em .35em; border-radius: 6px; background: var(--fill); font: .875em/1.55 ui-monospace, monospace; direction: ltr; unicode-bidi: isolate }
+pre { padding: 12px 16px; border-radius: 12px; background: var(--fill); overflow: auto; direction: ltr; line-height: 1.35 }
+pre code { padding: 0 }
+.table { overflow: auto; border: 1px solid var(--border); border-radius: 12px }
+table { min-width: 100%; border-collapse: collapse; font-size: .9em; line-height: 1.4; font-variant-numeric: tabular-nums }
+th, td { padding: 10px 12px; text-align: start; vertical-align: top; white-space: nowrap }
+.long { min-width: 9em; white-space: normal }
+thead { background: var(--fill) }
+tbody td { border-top: 1px solid var(--border) }
+.right { text-align: end }
+.center { text-align: center }
+`;
+
+const CARD = `
+${Object.entries(SLOTS)
+  .map(([model, { color }]) => `.${model} { --model: ${color} }`)
+  .join('')}
+article.panel { padding-top: 0; overflow: hidden }
+.byline {
+  display: flex; align-items: center; gap: 12px; margin: 0 calc(-1 * var(--pad)) var(--pad); padding: 18px var(--pad);
+  color: #fff; line-height: 1.35;
+  background: radial-gradient(circle at 100% 50%, #0000 44px, #fff3 45px 52px, #0000 53px 72px, #fff2 73px 80px, #0000 81px 100px, #fff1 101px 108px, #0000 109px),
+    linear-gradient(120deg, #0000, #14102a66) var(--model)
+}
+.byline h1 { font-size: 1.25rem }
+.byline .note { display: block; color: inherit }
+.byline .mark { width: 46px; height: 46px; background: #fff; color: var(--model) }
+.demo { margin-left: auto; padding: 3px 10px; border-radius: 8px; background: var(--warningFill); color: var(--warning); font-size: .8125rem }
+.picture { display: block; width: 100%; height: auto; border-radius: 12px; background: var(--fill) }
+.cite, .sources b { border-radius: 1em; background: var(--accentFill); color: var(--accent); font-weight: 650; text-align: center }
+.cite { display: inline-block; min-width: 1.65em; margin-inline-start: .2em; padding: 0 .35em; font-size: .72em; line-height: 1.65; vertical-align: .15em; text-decoration: none }
+.sources { margin-top: 24px; padding-top: 16px; border-top: 1px solid var(--border) }
+.sources h2 { margin-bottom: 6px }
+.sources ol { margin: 0 -10px -8px; padding: 0; list-style: none }
+.sources a { display: flex; gap: 12px; padding: 8px 10px; border-radius: 12px; color: inherit; font-size: .9375rem; line-height: 1.4; text-decoration: none }
+.sources a:hover, .sources :target a { background: var(--fill) }
+.sources b { flex: none; width: 2em; height: 2em; font-size: .75rem; line-height: 2 }
+.sources span { min-width: 0 }
+.sources small { display: block }
+.after { padding: 14px var(--pad) 0 }
+summary { width: fit-content; padding: 12px 0; color: var(--accent); font-size: .8125rem; font-weight: 600; cursor: pointer }
+form, fieldset { display: grid; min-width: 0; padding: 0; border: 0; font-size: 1rem }
+legend { padding: 0; font-weight: 600 }
+label { display: flex; align-items: center; gap: 10px; min-height: 44px }
+input { width: 20px; height: 20px; accent-color: var(--accent) }
+textarea, button { padding: 11px 16px; border-radius: 16px; font: inherit }
+textarea { border: 1px solid var(--muted); background: var(--surface); color: inherit; resize: vertical }
+button { margin: 16px 0; border: 0; border-radius: 24px; background: var(--accent); color: var(--onAccent); font-weight: 600; cursor: pointer }
+.problem { margin-bottom: 12px; color: var(--danger) }
+`;
+
+/** The one stylesheet. It is inline, so that a page is whole after one request. */
+export const STYLES = [FRAME, PROSE, CARD]
+  .join('')
+  .replace(/\s*([{};,])\s*/g, '$1')
+  .replace(/: /g, ':')
+  .trim();
