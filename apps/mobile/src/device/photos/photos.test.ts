@@ -2,7 +2,7 @@ import { LIMITS } from '@aside/contract';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { photos } from './index';
 
-// Stand-ins for the three native modules, shaped after their source.
+// Stand-ins for the native modules, shaped after their source.
 const { disk, launchImageLibrary, createResizedImage } = vi.hoisted(() => ({
   disk: new Set<string>(),
   launchImageLibrary: vi.fn(),
@@ -11,8 +11,8 @@ const { disk, launchImageLibrary, createResizedImage } = vi.hoisted(() => ({
 
 vi.mock('react-native-image-picker', () => ({ launchImageLibrary }));
 vi.mock('react-native-image-resizer', () => ({ default: { createResizedImage } }));
+vi.mock('../environment/shared-cache', () => ({ sharedCache: () => 'shared' }));
 vi.mock('expo-file-system', () => ({
-  Paths: { cache: 'cache', appleSharedContainers: { 'group.aside': 'group' } },
   Directory: class {
     uri: string;
     constructor(...parts: string[]) {
@@ -56,7 +56,7 @@ beforeEach(() => {
 describe('picking a photo on a phone', () => {
   it('leaves only a downscaled copy, where the app and the extension both see it', async () => {
     choose({ uri: 'copy.heic' });
-    const uri = 'group/Library/Caches/photos/q80.jpg';
+    const uri = 'shared/photos/q80.jpg';
     expect(await photos.pick()).toEqual({ uri, width: 1536, height: 2048 });
     expect([...disk]).toEqual([uri]);
     expect(createResizedImage.mock.calls[0]!.slice(0, 4)).toEqual([
@@ -70,7 +70,7 @@ describe('picking a photo on a phone', () => {
   it('lowers the quality of one that would pass the limit', async () => {
     choose({ uri: 'copy.jpg' }, quality => LIMITS.photoBytes + (quality === 80 ? 1 : 0));
     await photos.pick();
-    expect([...disk]).toEqual(['group/Library/Caches/photos/q60.jpg']);
+    expect([...disk]).toEqual(['shared/photos/q60.jpg']);
   });
 
   it("never deletes the person's own file", async () => {

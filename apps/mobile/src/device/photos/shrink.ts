@@ -1,18 +1,16 @@
 import { LIMITS } from '@aside/contract';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 import ImageResizer from 'react-native-image-resizer';
+import { sharedCache } from '../environment/shared-cache';
 import type { Photo } from './types';
 import { encodeWithinLimit } from './within-limit';
 
 const NO_ROTATION = 0;
 const KEEP_METADATA = false;
 
-/** The iOS app and its extension share the saved draft, so its photo goes in their App Group. */
+/** The iOS app and its extension share the saved draft, so both must see its photo. */
 function photoFolder(): Directory {
-  const [appGroup] = Object.values(Paths.appleSharedContainers);
-  const folder = appGroup
-    ? new Directory(appGroup, 'Library', 'Caches', 'photos')
-    : new Directory(Paths.cache, 'photos');
+  const folder = new Directory(sharedCache(), 'photos');
   folder.create({ intermediates: true, idempotent: true });
   return folder;
 }
