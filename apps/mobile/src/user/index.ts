@@ -1,4 +1,4 @@
 export { OfflineBanner } from './OfflineBanner';
-export { onUserCleared, useConnection, useModels, useUser } from './stores';
+export { onReconnect, onUserCleared, useConnection, useModels, useUser } from './stores';
 export { useSession } from './use-session';
 export type { UserState } from './user-store';

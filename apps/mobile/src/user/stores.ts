@@ -20,6 +20,12 @@ export function onUserCleared(listener: () => void): () => void {
 
 export const useConnection = createConnectionStore(api, connectivity);
 
+export function onReconnect(listener: () => void): () => void {
+  return useConnection.subscribe((now, before) => {
+    if (now.online && !before.online) listener();
+  });
+}
+
 export const useUser = createUserStore({
   api,
   sharedStore,

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { environment } from '../device/environment';
-import { refreshModels, useConnection, useUser } from './stores';
+import { onReconnect, refreshModels, useConnection, useUser } from './stores';
 
 function resume(): void {
   void useUser.getState().resume();
@@ -12,9 +12,7 @@ function watch(): (() => void)[] {
     useConnection.getState().watch(),
     useUser.getState().watch(),
     environment.onForeground(resume),
-    useConnection.subscribe((now, before) => {
-      if (now.online && !before.online) resume();
-    }),
+    onReconnect(resume),
   ];
 }
 

@@ -1,0 +1,53 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useSentEvents } from './cards';
+import { ErrorBoundary, startCrashReports } from './crash';
+import { shareHost } from './device/chat-host';
+import { links } from './device/links';
+import { useHistorySync } from './history/use-history';
+import { followLink } from './navigation/follow-link';
+import { Navigation } from './navigation/Navigation';
+import { useInsets } from './navigation/use-insets';
+import { useCheckout } from './pro/use-checkout';
+import { UiRoot } from './ui';
+import { useSession } from './user';
+
+startCrashReports();
+
+interface AppRootProps {
+  /** The link that the browser preview opened the app with. A phone's come from the system. */
+  initialUrl?: string;
+}
+
+function App({ initialUrl }: AppRootProps): ReactElement {
+  // It stays true after a crash, so that the link that caused one is not followed again.
+  const [canNavigate, setCanNavigate] = useState(false);
+  useSession();
+  useHistorySync();
+  useSentEvents(shareHost);
+  useEffect(() => useCheckout.getState().watch(), []);
+  useEffect(() => (canNavigate ? links.subscribe(followLink) : undefined), [canNavigate]);
+  useEffect(() => {
+    if (canNavigate && initialUrl) followLink(initialUrl);
+  }, [canNavigate, initialUrl]);
+
+  return (
+    <UiRoot insets={useInsets(shareHost)}>
+      <ErrorBoundary>
+        <Navigation onReady={() => setCanNavigate(true)} />
+      </ErrorBoundary>
+    </UiRoot>
+  );
+}
+
+/** The container app: History, Account, and whatever an extension may not do. */
+export function AppRoot(props: AppRootProps): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <App {...props} />
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

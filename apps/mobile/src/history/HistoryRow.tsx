@@ -1,0 +1,95 @@
+import type { AskRequest } from '@aside/contract';
+import { toPlainText } from '@aside/contract/markdown';
+import { Image } from 'expo-image';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DemoLabel, formatMoment, ModelMark, SPACE, Text, Touchable, useTheme } from '../ui';
+import { outcomeOf } from './outcome';
+import { SwipeToDelete } from './SwipeToDelete';
+import { deleteFromHistory } from './use-history';
+
+const PICTURE_SIZE = 48;
+/** More than a row's one line, and far less than a whole answer, which is slow to parse. */
+const GLIMPSE_UNITS = 400;
+const SCREEN_READER_ACTIONS = [{ name: 'delete', label: 'Delete' }];
+
+function glimpseOf(request: AskRequest): string | null {
+  const { response } = request;
+  if (!response) return outcomeOf(request);
+  if (!response.text) return request.caption;
+  const opening = response.text.slice(0, GLIMPSE_UNITS);
+  return toPlainText(opening, response.sources.length).replace(/\s+/g, ' ');
+}
+
+function Picture({ request }: { request: AskRequest }): ReactElement {
+  const { colors } = useTheme();
+  const uri = request.response?.thumbnailUrl;
+  if (!uri) return <ModelMark model={request.model} size={PICTURE_SIZE} />;
+  return (
+    <Image
+      // The address is signed anew each time, so it cannot be the cache's key.
+      source={{ uri, cacheKey: `thumbnail/${request.id}` }}
+      alt=""
+      style={[styles.picture, { backgroundColor: colors.fill }]}
+    />
+  );
+}
+
+interface HistoryRowProps {
+  request: AskRequest;
+  onOpen: (id: string) => void;
+}
+
+export const HistoryRow = memo(function HistoryRow({
+  request,
+  onOpen,
+}: HistoryRowProps): ReactElement {
+  const { colors } = useTheme();
+  const { id, prompt, modelLabel, createdAt, shareTokens, demo } = request;
+  const glimpse = glimpseOf(request);
+  const facts = [modelLabel, formatMoment(createdAt, Date.now())];
+  if (shareTokens.length > 0) facts.push('Shared');
+  const remove = (): void => void deleteFromHistory(id);
+
+  return (
+    <SwipeToDelete onDelete={remove}>
+      <View style={{ backgroundColor: colors.background }}>
+        <Touchable
+          label={[prompt, ...facts, ...(request.response ? [] : [glimpse])].join(', ')}
+          accessibilityActions={SCREEN_READER_ACTIONS}
+          onAccessibilityAction={event => event.nativeEvent.actionName === 'delete' && remove()}
+          onPress={() => onOpen(id)}
+          style={styles.row}
+        >
+          <Picture request={request} />
+          <View style={styles.words}>
+            <Text variant="label" numberOfLines={2}>
+              {prompt.replace(/\s+/g, ' ')}
+            </Text>
+            {glimpse && (
+              <Text variant="note" numberOfLines={1}>
+                {glimpse}
+              </Text>
+            )}
+            <Text variant="note" color="muted">
+              {facts.join(' · ')}
+            </Text>
+          </View>
+          {demo && <DemoLabel />}
+        </Touchable>
+      </View>
+    </SwipeToDelete>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+  },
+  picture: { width: PICTURE_SIZE, height: PICTURE_SIZE, borderRadius: PICTURE_SIZE * 0.32 },
+  words: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,138 @@
+import { NO_RECALL_MESSAGE, type AskRequest, type AskResponse } from '@aside/contract';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { hasEnded } from '../api';
+import { CaptionEditor, type CaptionEditorHandle } from '../captions';
+import { ReportButton, SendBar, StopSharing } from '../cards';
+import { shareHost } from '../device/chat-host';
+import type { ChatHost } from '../device/chat-host/types';
+import { UsedLocation } from '../location';
+import type { ScreenProps } from '../navigation/routes';
+import { CopyButton } from '../result/CopyButton';
+import { Exchange } from '../result/Exchange';
+import { ModelLine, type ModelLineProps } from '../result/ModelLine';
+import { ResponseView } from '../result/ResponseView';
+import { Banner, ConfirmSheet, formatMoment, IconButton } from '../ui';
+import { OfflineBanner, onReconnect } from '../user';
+import { outcomeOf } from './outcome';
+import { deleteFromHistory, useHistory } from './use-history';
+
+function lineOf({ model, modelLabel, demo, createdAt }: AskRequest): ModelLineProps {
+  return { model, modelLabel, demo, detail: formatMoment(createdAt, Date.now()) };
+}
+
+function Answered({
+  request,
+  response,
+}: {
+  request: AskRequest;
+  response: AskResponse;
+}): ReactElement {
+  const { id } = request;
+  const reload = useHistory(history => history.reload);
+  const editor = useRef<CaptionEditorHandle>(null);
+  const [lettering, setLettering] = useState({
+    caption: request.caption ?? '',
+    position: request.captionPosition ?? 'bottom',
+  });
+  const host = useMemo<ChatHost>(
+    () => ({
+      ...shareHost,
+      stage(outgoing) {
+        // The card exists by now, even if the share sheet is then dismissed.
+        void reload(id);
+        return shareHost.stage(outgoing);
+      },
+    }),
+    [reload, id]
+  );
+
+  return (
+    <Exchange
+      prompt={request.prompt}
+      footer={
+        <>
+          <OfflineBanner />
+          <SendBar
+            request={request}
+            host={host}
+            prepareImage={async () => editor.current?.upload()}
+          />
+        </>
+      }
+    >
+      <StopSharing request={request} onStopped={() => reload(id)} />
+      <ResponseView
+        {...lineOf(request)}
+        response={response}
+        image={
+          <CaptionEditor ref={editor} response={response} {...lettering} onChange={setLettering} />
+        }
+      />
+      <UsedLocation request={request} />
+      <View style={styles.extras}>
+        <ReportButton target={{ requestId: id }} />
+      </View>
+    </Exchange>
+  );
+}
+
+function Unanswered({ request }: { request: AskRequest }): ReactElement {
+  return (
+    <Exchange prompt={request.prompt} footer={null}>
+      <ModelLine {...lineOf(request)} />
+      <Banner
+        icon={hasEnded(request) ? 'info' : 'history'}
+        title={outcomeOf(request)}
+        detail={hasEnded(request) ? 'It was not counted.' : 'The answer will appear here.'}
+      />
+    </Exchange>
+  );
+}
+
+export function ResultScreen({ route, navigation }: ScreenProps<'Result'>): ReactElement | null {
+  const { id } = route.params;
+  const reload = useHistory(history => history.reload);
+  const request = useHistory(({ state }) => state.items.find(item => item.id === id));
+  const isGone = useHistory(({ state }) => !request || state.deletedIds.includes(id));
+  const response = request?.response;
+  const [isAsking, setAsking] = useState(false);
+
+  useEffect(() => {
+    void reload(id);
+    return onReconnect(() => void reload(id));
+  }, [reload, id]);
+
+  useEffect(() => {
+    if (isGone) navigation.goBack();
+  }, [isGone, navigation]);
+
+  useEffect(() => {
+    navigation.setOptions({
+      headerRight: () => (
+        <View style={styles.extras}>
+          {response && <CopyButton response={response} />}
+          <IconButton icon="trash" label="Delete" onPress={() => setAsking(true)} />
+        </View>
+      ),
+    });
+  }, [navigation, response]);
+
+  if (!request) return null;
+  return (
+    <>
+      {response ? <Answered {...{ request, response }} /> : <Unanswered request={request} />}
+      <ConfirmSheet
+        visible={isAsking && !isGone}
+        title="Delete this request?"
+        message={`It is deleted for good, and its cards will stop working. ${NO_RECALL_MESSAGE}`}
+        confirmLabel="Delete request"
+        destructive
+        onConfirm={() => deleteFromHistory(id)}
+        onClose={() => setAsking(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ extras: { flexDirection: 'row', justifyContent: 'flex-end' } });

@@ -1,0 +1,59 @@
+import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { StatusBar, View } from 'react-native';
+import { shareHost } from '../device/chat-host';
+import { ResultScreen } from '../history/ResultScreen';
+import { UpgradeScreen } from '../pro/UpgradeScreen';
+import { useTheme } from '../ui';
+import { AskScreen } from './AskScreen';
+import { CardScreen } from './CardScreen';
+import { navigator } from './follow-link';
+import type { Routes } from './routes';
+import { Tabs } from './Tabs';
+import { useInsets } from './use-insets';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+function useNavigationTheme(): Theme {
+  const { scheme, colors } = useTheme();
+  return useMemo(() => {
+    const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+    const { accent, background, text, border, danger } = colors;
+    return {
+      ...base,
+      colors: { primary: accent, background, card: background, text, border, notification: danger },
+    };
+  }, [scheme, colors]);
+}
+
+/** The header keeps clear of the status bar, and this of everything else. */
+function Inset({ children }: { children: ReactNode }): ReactElement {
+  const { bottom, left, right } = useInsets(shareHost);
+  const style = { flex: 1, paddingBottom: bottom, paddingLeft: left, paddingRight: right };
+  return <View style={style}>{children}</View>;
+}
+
+export function Navigation({ onReady }: { onReady: () => void }): ReactElement {
+  const theme = useNavigationTheme();
+  return (
+    <NavigationContainer ref={navigator} theme={theme} onReady={onReady}>
+      <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
+      <Stack.Navigator
+        screenOptions={{
+          headerBackButtonDisplayMode: 'minimal',
+          headerShadowVisible: false,
+          headerTitleAlign: 'center',
+        }}
+      >
+        <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
+        <Stack.Group screenLayout={({ children }) => <Inset>{children}</Inset>}>
+          <Stack.Screen name="Result" component={ResultScreen} />
+          <Stack.Screen name="Card" component={CardScreen} options={{ title: 'Shared response' }} />
+          <Stack.Screen name="Ask" component={AskScreen} options={{ title: 'Follow-up' }} />
+          <Stack.Screen name="Upgrade" component={UpgradeScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

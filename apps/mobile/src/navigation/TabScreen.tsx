@@ -1,0 +1,48 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { SPACE, TARGET, Text } from '../ui';
+import { OfflineBanner, useConnection } from '../user';
+
+interface TabScreenProps {
+  title: string;
+  /** Sits at the end of the title's line. */
+  action?: ReactNode;
+  children: ReactNode;
+}
+
+/** A large title over a tab's content. */
+export function TabScreen({ title, action, children }: TabScreenProps): ReactElement {
+  const online = useConnection(state => state.online);
+  return (
+    <SafeAreaView edges={['top', 'left', 'right']} style={styles.screen}>
+      <View style={styles.header}>
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        {action}
+      </View>
+      {!online && (
+        <View style={styles.banner}>
+          <OfflineBanner detail="Showing what is saved on this phone." />
+        </View>
+      )}
+      {children}
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: TARGET,
+    marginVertical: SPACE.sm,
+    paddingStart: SPACE.lg,
+    paddingEnd: SPACE.xs,
+  },
+  banner: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
+});

@@ -1,0 +1,39 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AccountScreen } from '../account/AccountScreen';
+import { HistoryScreen } from '../history/HistoryScreen';
+import { Icon, useTheme, type IconName } from '../ui';
+import type { TabRoutes } from './routes';
+
+const BAR_HEIGHT = 56;
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+function tab(label: string, icon: IconName): BottomTabNavigationOptions {
+  return {
+    tabBarAccessibilityLabel: label,
+    tabBarIcon: ({ color }) => <Icon name={icon} tint={color} />,
+  };
+}
+
+export function Tabs(): ReactElement {
+  const { colors } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarLabelStyle: { fontSize: 12, lineHeight: 16 },
+        tabBarStyle: { height: BAR_HEIGHT + bottom, elevation: 0 },
+      }}
+    >
+      <Tab.Screen name="History" component={HistoryScreen} options={tab('History', 'history')} />
+      <Tab.Screen name="Account" component={AccountScreen} options={tab('Account', 'account')} />
+    </Tab.Navigator>
+  );
+}

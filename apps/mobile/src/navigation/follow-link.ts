@@ -1,0 +1,26 @@
+import { createNavigationContainerRef, StackActions } from '@react-navigation/native';
+import { shareTokenOf } from '../cards';
+import { environment } from '../device/environment';
+import { parseAppLink } from './app-link';
+import { openSettings } from '../location/open-settings';
+import { openLink } from '../result/open-link';
+import type { Routes } from './routes';
+
+export const navigator = createNavigationContainerRef<Routes>();
+
+/** A link that means nothing here just opens the app. */
+export function followLink(url: string): void {
+  const shareToken = shareTokenOf(url);
+  if (shareToken) return navigator.navigate('Card', { shareToken });
+  const link = parseAppLink(url, environment.serverUrl);
+  switch (link?.type) {
+    case 'upgrade':
+      return navigator.navigate('Upgrade');
+    case 'account':
+      return navigator.dispatch(StackActions.popTo('Tabs', { screen: 'Account' }));
+    case 'settings':
+      return openSettings();
+    case 'open':
+      return openLink(link.url);
+  }
+}

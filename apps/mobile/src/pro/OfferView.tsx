@@ -1,0 +1,102 @@
+import { APP_NAME, LIMITS, type Offer } from '@aside/contract';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { billing } from '../device/billing';
+import { openLink } from '../result/open-link';
+import { StackScreen } from '../navigation/StackScreen';
+import { Banner, Button, Group, Icon, Row, SPACE, Text } from '../ui';
+import { useConnection } from '../user';
+import { canStart } from './checkout-state';
+import { CheckoutNotice } from './CheckoutNotice';
+import { ProHeading } from './ProHeading';
+import { STORE_NAMES } from './stores';
+import { useCheckout } from './use-checkout';
+
+function MainAction({ offer }: { offer: Offer }): ReactElement {
+  const { state, buy, redeliver } = useCheckout();
+  const online = useConnection(connection => connection.online);
+  if (state.phase === 'undelivered') return <Button label="Confirm now" onPress={redeliver} />;
+  if (state.phase === 'delivering') return <Button label="Confirming your purchase" busy />;
+  return (
+    <Button
+      label="Subscribe"
+      busy={state.phase === 'paying'}
+      disabled={!online || state.phase === 'restoring'}
+      onPress={() => buy(offer)}
+    />
+  );
+}
+
+/** Everything that both stores want in view before a payment: what, how much, how often, how to stop. */
+export function OfferView({ offer }: { offer: Offer }): ReactElement {
+  const { state, restore } = useCheckout();
+  const storeName = STORE_NAMES[billing.store];
+
+  // Taking a payment that this server cannot verify would leave the payer without Pro.
+  const footer = offer.stores.includes(billing.store) ? (
+    <>
+      <CheckoutNotice state={state} />
+      <Text variant="note" color="muted" style={styles.centred}>
+        <Text variant="label">{offer.price} a month</Text>
+        {'\n'}Renews monthly until you cancel.
+      </Text>
+      <MainAction offer={offer} />
+    </>
+  ) : (
+    <Banner icon="info" title={`Pro is not on sale through ${storeName} yet.`} />
+  );
+
+  return (
+    <StackScreen footer={footer}>
+      <ProHeading
+        icon="infinity"
+        title={`${APP_NAME} Pro`}
+        detail={`Free gives you ${LIMITS.freeRequests} requests a day. Pro has no daily limit.`}
+      />
+      <Group>
+        {offer.benefits.map(benefit => (
+          <Row
+            key={benefit}
+            title={benefit}
+            leading={<Icon name="check" size={20} color="accent" />}
+          />
+        ))}
+      </Group>
+      <View>
+        <Text variant="note" color="muted" style={styles.centred}>
+          Billed through {storeName}. Cancel there at least a day before it renews, and keep Pro
+          until the paid month ends.
+        </Text>
+        <View style={styles.links}>
+          <Button
+            small
+            variant="plain"
+            label="Restore purchase"
+            busy={state.phase === 'restoring'}
+            disabled={!canStart(state) && state.phase !== 'restoring'}
+            onPress={restore}
+          />
+          <Button
+            small
+            variant="plain"
+            role="link"
+            label="Terms"
+            onPress={() => openLink(offer.termsUrl)}
+          />
+          <Button
+            small
+            variant="plain"
+            role="link"
+            label="Privacy"
+            onPress={() => openLink(offer.privacyUrl)}
+          />
+        </View>
+      </View>
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  centred: { textAlign: 'center' },
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', marginTop: SPACE.xs },
+});

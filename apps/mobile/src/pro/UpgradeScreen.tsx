@@ -1,0 +1,56 @@
+import { useEffect, type ReactElement } from 'react';
+import { api } from '../api';
+import type { ScreenProps } from '../navigation/routes';
+import { StackScreen } from '../navigation/StackScreen';
+import { Button, Skeleton, StateMessage } from '../ui';
+import { useUser } from '../user';
+import { OfferView } from './OfferView';
+import { PlanGroup } from './PlanGroup';
+import { ProHeading } from './ProHeading';
+import { useCheckout } from './use-checkout';
+import { useOffer } from './use-offer';
+
+function Sale(): ReactElement {
+  const { offer, error, retry } = useOffer();
+  const isUserKnown = useUser(state => state.me !== null || state.error !== null);
+  const isShown = offer !== null && isUserKnown;
+
+  useEffect(() => {
+    if (isShown) void api.recordEvent({ type: 'upgrade_view' });
+  }, [isShown]);
+
+  if (isShown) return <OfferView offer={offer} />;
+  return (
+    <StackScreen>
+      {error ? (
+        <StateMessage
+          icon="warning"
+          tone="danger"
+          title="Plans could not be loaded"
+          detail={error}
+          action={{ label: 'Retry', onPress: retry }}
+        />
+      ) : (
+        <Skeleton label="Loading plans" block={160} />
+      )}
+    </StackScreen>
+  );
+}
+
+/** A subscriber is never offered a second subscription, however they got here. */
+export function UpgradeScreen({ navigation }: ScreenProps<'Upgrade'>): ReactElement {
+  const me = useUser(state => state.me);
+  useEffect(() => useCheckout.getState().leave, []);
+
+  if (me?.plan !== 'pro') return <Sale />;
+  return (
+    <StackScreen footer={<Button label="Done" onPress={navigation.goBack} />}>
+      <ProHeading
+        icon="check"
+        title="You’re on Pro"
+        detail="No daily limit. Go back to your conversation and ask away."
+      />
+      <PlanGroup me={me} />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,14 @@
+import { SECOND_MS } from '@aside/contract';
+import { useEffect, useReducer } from 'react';
+
+const TICK_MS = 15 * SECOND_MS;
+
+/** The time, with a new render often enough for a countdown in minutes. */
+export function useNow(): number {
+  const [, tick] = useReducer((ticks: number) => ticks + 1, 0);
+  useEffect(() => {
+    const timer = setInterval(tick, TICK_MS);
+    return () => clearInterval(timer);
+  }, []);
+  return Date.now();
+}
