@@ -1,4 +1,3 @@
-import type { Source } from '@aside/contract';
 import { markdown } from '@aside/contract/markdown';
 import { html, raw, type Html } from '../pages';
 
@@ -59,19 +58,19 @@ renderer.rules = {
     const isCited = tokens[at + 1]?.type === 'citation';
     return markdown.utils.escapeHtml(isCited ? words.replace(/ $/, '\u00A0') : words);
   },
-  citation(tokens, at, _options, { sources }: { sources: Source[] }) {
+  citation(tokens, at, _options, { sourceCount }: { sourceCount: number }) {
     const { content, meta } = tokens[at] as Token;
     const index: number = meta.index;
-    if (index > sources.length) return content;
+    if (index > sourceCount) return content;
     return String(
       html`<a class="cite" href="#s${index}" aria-label="Source ${index}">${index}</a>`
     );
   },
 };
 
-export function answerHtml(answer: string, sources: Source[]): Html {
+export function answerHtml(answer: string, sourceCount: number): Html {
   const tokens = markdown.parse(answer, {});
   nestHeadings(tokens);
   dressCells(tokens);
-  return raw(renderer.render(tokens, markdown.options, { sources }));
+  return raw(renderer.render(tokens, markdown.options, { sourceCount }));
 }

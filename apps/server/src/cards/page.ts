@@ -67,7 +67,7 @@ function sourceItem({ index, title, url, domain }: Source): Html {
 function answer(text: string, sources: Source[]): Html {
   const direction = textDirection(text);
   return html`<div class="prose" dir="${direction}" lang="${KANA.test(text) ? 'ja' : ''}">
-      ${answerHtml(text, sources)}
+      ${answerHtml(text, sources.length)}
     </div>
     <div class="sources">
       ${
@@ -106,7 +106,7 @@ export function cardPage(card: OpenedCard, appleAppId?: string): string {
   return renderPage({
     title: card.preview,
     head: linkPreviewTags(card, appleAppId),
-    body: html`<article class="panel">
+    body: html`<article class="panel card">
         <header class="byline ${card.model}">
           <span class="mark">${MARK}</span>
           <div>

@@ -61,7 +61,7 @@ const CARD = `
 ${Object.entries(SLOTS)
   .map(([model, { color }]) => `.${model} { --model: ${color} }`)
   .join('')}
-article.panel { padding-top: 0; overflow: hidden }
+.card { padding-top: 0; overflow: hidden }
 .byline {
   display: flex; align-items: center; gap: 12px; margin: 0 calc(-1 * var(--pad)) var(--pad); padding: 18px var(--pad);
   color: #fff; line-height: 1.35;
