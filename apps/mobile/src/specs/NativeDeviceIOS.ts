@@ -6,6 +6,8 @@ export interface Spec extends TurboModule {
   /** 'granted', 'denied' or 'undetermined'. It never prompts. */
   locationPermission(): Promise<string>;
 
+  /** The App Group's folder, as a file address. */
+  sharedFolder(): string;
   /** The App Group's defaults, which the app and the extension both see. */
   readShared(key: string): Promise<string | null>;
   writeShared(key: string, value: string): Promise<void>;

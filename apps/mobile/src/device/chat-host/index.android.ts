@@ -6,7 +6,7 @@ import type { HostEvent, Outgoing } from './types';
 
 /** Not every chat draws a link's preview, so its words go along. */
 function messageOf({ card }: Outgoing): string {
-  return `${card.preview}\n${card.url}`.trim();
+  return `${card.preview} ${card.url}`.trim();
 }
 
 async function passOnHandover(emit: (event: HostEvent) => void): Promise<void> {

@@ -28,7 +28,10 @@ export function createMessagesHost(): ChatHost {
 
   function handle({ name, expanded, url, keyboardInset }: MessagesEvent): void {
     if (name === 'sending') return void reportSent(url);
-    if (name === 'keyboard') return listeners.emit({ type: 'keyboard', inset: keyboardInset });
+    // When compact, a keyboard is Messages' own, and takes our place rather than covering us.
+    if (!expanded) listeners.emit({ type: 'keyboard', inset: 0 });
+    else if (name === 'keyboard') listeners.emit({ type: 'keyboard', inset: keyboardInset });
+    if (name === 'keyboard') return;
 
     // A tap on the bubble that is already selected only expands the extension, so an expansion
     // that we did not ask for counts as one:

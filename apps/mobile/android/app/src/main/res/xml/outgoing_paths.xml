@@ -1,0 +1,3 @@
+<paths>
+  <cache-path name="outgoing" path="outgoing/" />
+</paths>

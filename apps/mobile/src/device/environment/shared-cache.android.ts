@@ -1,0 +1,5 @@
+import { Paths, type Directory } from 'expo-file-system';
+
+export function sharedCache(): Directory {
+  return Paths.cache;
+}
