@@ -65,13 +65,14 @@ export class Exchange implements Dispatcher.DispatchHandler {
     this.bytes += chunk.length;
     if (this.bytes > MAX_REPLY_BYTES) return this.abort(new Fault('too_long'));
     this.chunks.push(chunk);
-    if (!this.isStream) this.listener.onProgress();
-    // All the chunks of one network read arrive before this runs.
-    else if (this.chunks.length === 1) queueMicrotask(() => this.drain());
+    if (!this.isStream) return this.listener.onProgress();
+    // All the chunks of one network read arrive before this runs. `queueMicrotask` costs more.
+    if (this.chunks.length === 1) void Promise.resolve().then(() => this.drain());
   }
 
   onResponseEnd(): void {
     this.end();
+    if (this.isAnswered) return;
     if (this.isStream) return this.abort(new Fault('cut_off'));
     const body = this.bytes > 0 ? Buffer.concat(this.chunks) : null;
     try {

@@ -11,7 +11,8 @@ export function createPool(): Pool {
   let agent: Dispatcher | undefined;
   return {
     dispatcher: lazy(async () => {
-      const { Agent } = await import('undici');
+      // Once bundled, a CommonJS package that is imported this way has only a default export.
+      const { Agent } = (await import('undici')).default;
       // An attempt keeps its own time.
       return (agent = new Agent({ headersTimeout: 0, bodyTimeout: 0, keepAliveTimeout: 30_000 }));
     }),
