@@ -1,0 +1,55 @@
+import { afterEach, expect, test, vi } from 'vitest';
+import { CALL_TIMEOUT_MS, createTransport, type Call, type Fetch } from './transport';
+
+const ME: Call = { method: 'GET', path: '/me' };
+
+const neverAnswers: Fetch = (_url, { signal }) =>
+  new Promise((_resolve, reject) => signal?.addEventListener('abort', reject));
+
+function transportOver(fetch: Fetch) {
+  const onReach = vi.fn();
+  return { send: createTransport({ serverUrl: 'https://aside.test', fetch, onReach }), onReach };
+}
+
+afterEach(() => vi.useRealTimers());
+
+test.each([
+  ["a hotel's sign-in page", 200, '<html>Welcome</html>'],
+  ["a proxy's error page", 502, '<html>Bad Gateway</html>'],
+  ["a proxy's own 401", 401, 'Authorization Required'],
+  ['an empty error', 503, ''],
+])('%s is no connection', async (_name, status, body) => {
+  const { send, onReach } = transportOver(async () => new Response(body, { status }));
+  await expect(send(ME)).rejects.toMatchObject({ code: 'offline', message: 'No connection' });
+  expect(onReach).toHaveBeenCalledExactlyOnceWith(false);
+});
+
+test("a 401 in someone else's JSON does not count as a refused token", async () => {
+  const { send } = transportOver(async () => Response.json({ error: 'nope' }, { status: 401 }));
+  await expect(send(ME)).rejects.toMatchObject({ code: 'unavailable' });
+});
+
+test('a server that never answers is no connection', async () => {
+  vi.useFakeTimers();
+  const outcome = expect(transportOver(neverAnswers).send(ME)).rejects.toMatchObject({
+    code: 'offline',
+  });
+  await vi.advanceTimersByTimeAsync(CALL_TIMEOUT_MS);
+  await outcome;
+});
+
+test('a call that its caller aborts says nothing about the connection', async () => {
+  const { send, onReach } = transportOver(neverAnswers);
+  const controller = new AbortController();
+  const sent = send({ ...ME, signal: controller.signal });
+  controller.abort();
+  await expect(sent).rejects.toMatchObject({ code: 'aborted' });
+  expect(onReach).not.toHaveBeenCalled();
+});
+
+test('a query is escaped, keeps a zero and drops what is absent', async () => {
+  const fetch = vi.fn<Fetch>(async () => Response.json({}));
+  const query = { cursor: 'a+b&c', after: 0, wait: undefined };
+  await transportOver(fetch).send({ ...ME, query });
+  expect(fetch.mock.calls[0]?.[0]).toBe('https://aside.test/me?cursor=a%2Bb%26c&after=0');
+});

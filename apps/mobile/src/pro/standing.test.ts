@@ -1,0 +1,34 @@
+import type { Subscription } from '@aside/contract';
+import { expect, test } from 'vitest';
+import { aUser } from '../api/testing/examples';
+import { chargingStore, standingOf } from './standing';
+
+const PERIOD_END = '2027-02-06T12:00:00.000Z';
+const GRACE_END = '2027-02-09T12:00:00.000Z';
+
+function subscriber(plan: 'free' | 'pro', status: Subscription['status'], autoRenew: boolean) {
+  const subscription = { store: 'apple', status, autoRenew, currentPeriodEnd: PERIOD_END } as const;
+  return aUser({ plan, proUntil: plan === 'pro' ? GRACE_END : null, subscription });
+}
+
+test.each([
+  ['never subscribed', aUser(), null, null],
+  ['renewing', subscriber('pro', 'active', true), { type: 'renews', at: PERIOD_END }, 'apple'],
+  ['not renewing', subscriber('pro', 'active', false), { type: 'ends', at: PERIOD_END }, null],
+  [
+    'in grace',
+    subscriber('pro', 'past_due', true),
+    { type: 'paymentProblem', proUntil: GRACE_END },
+    'apple',
+  ],
+  [
+    'past grace',
+    subscriber('free', 'past_due', true),
+    { type: 'paymentProblem', proUntil: null },
+    'apple',
+  ],
+  ['refunded', subscriber('free', 'canceled', true), null, null],
+])('someone %s is told where they stand and who will charge them', (_who, me, standing, store) => {
+  expect(standingOf(me)).toEqual(standing);
+  expect(chargingStore(me)).toBe(store);
+});
