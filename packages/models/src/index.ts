@@ -1,3 +1,4 @@
+export { relistSources } from './citations/answer';
 export { createModels } from './models';
 export { canServe, PROVIDER_NAMES } from './providers';
 export { DEFAULT_SLOTS } from './slots';

@@ -60,8 +60,8 @@ const SIGNS: [FaultKind, words: RegExp, ...statuses: number[]][] = [
     402,
   ],
   ['rate_limited', /rate_limit|slow_down/i, 429],
-  ['bad_key', /api[ _]key|authentication_error|permission_error/i, 401, 403],
   ['unknown_model', /model_not_found|not_found_error|model not found/i, 404],
+  ['bad_key', /api[ _]key|authentication_error|permission_error/i, 401, 403],
   ['place_rejected', /user_location|country code/i],
 ];
 

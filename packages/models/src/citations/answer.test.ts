@@ -1,7 +1,7 @@
 import { markdown } from '@aside/contract/markdown';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { finishAnswer } from './answer';
+import { finishAnswer, relistSources } from './answer';
 
 const page = (n: number | string) => ({ url: `https://site${n}.example/`, title: `Page ${n}` });
 const pages = (count: number) => Array.from({ length: count }, (_, at) => page(at + 1));
@@ -108,6 +108,15 @@ it('removes leaked control marks', () => {
     'A\uE200cite\uE202turn1search0\uE201 b【4:0†source】 c<grok:render type="x">\n' +
     '<argument name="id">3</argument>\n</grok:render>\0 【d】\uE200cite\uE202turn2';
   expect(finish(text).text).toBe('A b c 【d】');
+});
+
+it('merges sources that have become the same page, and their markers', () => {
+  const { text, sources } = byNumber('A[1] B[2] C[3]', pages(4));
+  expect(relistSources(text, sources)).toEqual({ text, sources });
+  expect(relistSources(text, sources.with(1, { ...sources[0], index: 2 }))).toMatchObject({
+    text: 'A[1] B[1] C[2]',
+    sources: [{ title: 'Page 1' }, { index: 2, title: 'Page 3' }, { index: 3, title: 'Page 4' }],
+  });
 });
 
 it('is no answer when only marks are left', () => {

@@ -11,6 +11,11 @@ const CITES_BY_NUMBER = new RegExp(TYPED_NUMBER);
 const STRAY_CONTROL = '\uE203';
 const FENCES = ['```', '~~~'];
 
+interface CitedText {
+  text: string;
+  sources: Source[];
+}
+
 /** "Let me look that up" comes before a search, and cites nothing. */
 function isNarration({ isBeforeSearch, citations, text }: Passage): boolean {
   return isBeforeSearch && citations.length === 0 && !CITES_BY_NUMBER.test(text);
@@ -48,7 +53,7 @@ export function finishAnswer({
   found,
   numbered,
   isCutShort,
-}: RawAnswer): { text: string; sources: Source[] } | null {
+}: RawAnswer): CitedText | null {
   const kept = passages.filter(passage => !isNarration(passage));
   const citations = kept.flatMap(passage => passage.citations);
   const list = new SourceList([...citations, ...found]);
@@ -61,4 +66,14 @@ export function finishAnswer({
 
   citations.forEach(({ url }) => list.cite(url));
   return { text: isCutShort ? `${text}…` : text, sources: list.finish() };
+}
+
+/** For a finished answer whose sources were then edited, so that two may be the same page. */
+export function relistSources(text: string, sources: Source[]): CitedText {
+  const list = new SourceList(sources);
+  const numbered = new Map(sources.map(source => [source.index, source]));
+  return {
+    text: renumber(text, { pinned: [], numbered, cite: url => list.cite(url) }),
+    sources: list.finish(),
+  };
 }

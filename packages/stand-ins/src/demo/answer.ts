@@ -10,6 +10,8 @@ interface Lead {
 const TOPIC_WORDS = 7;
 const TOPIC_CHARACTERS = 60;
 
+const ENDING = /(?: is (?:this|that|it))?[\s?!.？。]{0,9}$/;
+
 const FILLERS = new Set(
   `a about an any are best can could did do does explain find for give good how i is it latest me my
   please should some tell that the there this to was we were what what's when where which who why
@@ -49,16 +51,16 @@ const WEB: Lead = {
 
 /** The question without its opening words: short enough to quote, and to search for. */
 function topicOf(prompt: string): string {
-  const words = prompt.split(/\s+/);
+  const words = (prompt.replace(ENDING, '') || prompt).split(/\s+/);
   const isContent = (word: string): boolean => !FILLERS.has(word.toLowerCase().replace('’', "'"));
-  const start = Math.max(0, words.findIndex(isContent));
-  const phrase = Array.from(words.slice(start, start + TOPIC_WORDS).join(' '));
-  const topic = phrase.slice(0, TOPIC_CHARACTERS).join('');
-  return topic.replace(/(?<=[^\s?!.,？。])(?: is (?:this|that|it))?[\s?!.,？。]*$/, '');
+  const phrase = words.slice(Math.max(0, words.findIndex(isContent)));
+  const characters = Array.from(phrase.slice(0, TOPIC_WORDS).join(' '));
+  const isCut = phrase.length > TOPIC_WORDS || characters.length > TOPIC_CHARACTERS;
+  return characters.slice(0, TOPIC_CHARACTERS).join('') + (isCut ? '…' : '');
 }
 
 function escapeMarkdown(text: string): string {
-  return text.replace(/[\\`*_~[\]<>&|]/g, '\\$&');
+  return text.replace(/[`*_~[\]<>|]/g, '\\$&');
 }
 
 function leadsFor(model: string): Lead[] {
@@ -69,6 +71,7 @@ function leadsFor(model: string): Lead[] {
 /** Made from the question alone. It states no facts, and its sources are only searches. */
 export function demoAnswer({ model, prompt, photo, isFollowUp, instructions }: Question): Answer {
   const topic = topicOf(prompt);
+  const query = new URLSearchParams({ q: topic.replace(/…$/, '') }).toString().slice('q='.length);
   const leads = leadsFor(model);
   const town = /^They are near ([^,(\n]+)/m.exec(instructions ?? '')?.[1]?.trim();
   const extras = [
@@ -88,7 +91,7 @@ export function demoAnswer({ model, prompt, photo, isFollowUp, instructions }: Q
     text: paragraphs.join('\n\n'),
     sources: leads.map(({ site, searchUrl }) => ({
       title: `Search ${site} for “${topic}”`,
-      url: searchUrl + new URLSearchParams({ topic }).toString().replace('topic=', ''),
+      url: `${searchUrl}${query}`,
     })),
   };
 }

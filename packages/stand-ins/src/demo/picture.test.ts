@@ -1,0 +1,33 @@
+import sharp from 'sharp';
+import { expect, it } from 'vitest';
+import { demoPicture } from './picture';
+
+const draw = (prompt: string, photo?: Buffer) => demoPicture({ model: 'image', prompt, photo });
+const green = (width: number, height: number) =>
+  sharp({ create: { width, height, channels: 3, background: '#00c800' } })
+    .jpeg()
+    .toBuffer();
+
+it('draws the same picture for the same prompt, and another for another', async () => {
+  const cat = await draw('a cat surfing');
+  expect(await sharp(cat).metadata()).toMatchObject({ format: 'jpeg', width: 1024, height: 1024 });
+  expect(cat.equals(await draw('a cat surfing'))).toBe(true);
+  expect(cat.equals(await draw('a dog </svg>'))).toBe(false);
+});
+
+it('edits a photo into something different that still shows it', async () => {
+  const edited = await draw('make background a beach', await green(300, 400));
+  expect(await sharp(edited).metadata()).toMatchObject({ width: 768, height: 1024 });
+  const [red, greens, blue] = (await sharp(edited).stats()).channels.map(({ mean }) => mean);
+  expect(greens).toBeGreaterThan(Math.max(red, blue));
+  expect(red + blue).toBeGreaterThan(40);
+});
+
+it.each([
+  [1, 1],
+  [2048, 1],
+  [1, 2048],
+])('edits a photo of %i by %i pixels', async (width, height) => {
+  const edited = await draw('a beach', await green(width, height));
+  expect(await sharp(edited).metadata()).toMatchObject({ format: 'jpeg' });
+});
