@@ -6,6 +6,13 @@ import { scrubbingSink, scrubOutcome, withoutCoordinates } from './scrub';
 const PARIS = { lat: 48.857, lng: 2.352, accuracyM: 30 };
 const SANTIAGO = { lat: -33.449, lng: -70.669, accuracyM: 30 };
 
+const source = (index: number, title: string, url: string) => ({
+  index,
+  title,
+  url,
+  domain: new URL(url).hostname,
+});
+
 function stream(pieces: string[], coordinates: Coordinates) {
   const appended: string[] = [];
   const sink = scrubbingSink(
@@ -70,12 +77,6 @@ describe('an answer', () => {
   });
 
   it('keeps every source in its place, without the coordinates in its title or address', () => {
-    const source = (index: number, title: string, url: string) => ({
-      index,
-      title,
-      url,
-      domain: new URL(url).hostname,
-    });
     const outcome = {
       type: 'text' as const,
       text: 'Rain at 48.857, 2.352 [1]. Eat inside [2].',
@@ -90,6 +91,27 @@ describe('an answer', () => {
       ...outcome,
       text: 'Rain at […] [1]. Eat inside [2].',
       sources: [source(1, 'Forecast for […]', 'https://weather.example/'), outcome.sources[1]],
+    });
+  });
+
+  it('lists a site once when two of its pages held them, and renumbers the markers', () => {
+    const outcome = {
+      type: 'text' as const,
+      text: 'Rain [1], then sun [2]. Eat inside [3], says `rows[3]`.',
+      sources: [
+        source(1, 'Today', 'https://weather.example/today/48.857,2.352'),
+        source(2, 'Tomorrow', 'https://weather.example/tomorrow/48.857,2.352'),
+        source(3, 'Menu', 'https://food.example/menu'),
+      ],
+      tokensIn: 1,
+      tokensOut: 2,
+    };
+    expect(scrubOutcome(outcome, PARIS)).toMatchObject({
+      text: 'Rain [1], then sun [1]. Eat inside [2], says `rows[3]`.',
+      sources: [
+        source(1, 'Today', 'https://weather.example/'),
+        source(2, 'Menu', 'https://food.example/menu'),
+      ],
     });
   });
 });

@@ -1,5 +1,5 @@
 import type { Coordinates, Source } from '@aside/contract';
-import type { DraftSink, Outcome } from '@aside/models';
+import { relistSources, type DraftSink, type Outcome } from '@aside/models';
 import { findFigures, LOOKBEHIND_UNITS, unfinishedFrom, type Figure } from './figures';
 
 /** The usual mark for an omission, so it suits an answer in any language. */
@@ -63,14 +63,13 @@ function scrubSource(source: Source, coordinates: Coordinates): Source {
   };
 }
 
-/** Every source keeps its place in the list, so each `[n]` still credits the right site. */
 export function scrubOutcome(outcome: Outcome, coordinates: Coordinates): Outcome {
   if (outcome.type !== 'text') return outcome;
-  return {
-    ...outcome,
-    text: withoutCoordinates(outcome.text, coordinates),
-    sources: outcome.sources.map(source => scrubSource(source, coordinates)),
-  };
+  const text = withoutCoordinates(outcome.text, coordinates);
+  const sources = outcome.sources.map(source => scrubSource(source, coordinates));
+  // Two pages that were cut back to the same site are now one source.
+  const hasRepeats = new Set(sources.map(({ url }) => url)).size < sources.length;
+  return { ...outcome, ...(hasRepeats ? relistSources(text, sources) : { text, sources }) };
 }
 
 /** How much of the text no later words can turn into a coordinate or half of a pair. */

@@ -1,6 +1,6 @@
 import { File } from 'expo-file-system';
 import { launchImageLibrary } from 'react-native-image-picker';
-import { shrinkPhoto } from './shrink';
+import { photoFolder, shrinkPhoto } from './shrink';
 import type { Photos } from './types';
 
 async function discard(uri: string): Promise<void> {
@@ -33,4 +33,5 @@ export const photos: Photos = {
   },
   readBytes: uri => new File(uri).arrayBuffer(),
   discard,
+  discardAll: async () => photoFolder().delete(),
 };

@@ -3,7 +3,8 @@ import type { Photos } from './types';
 import { encodeWithinLimit } from './within-limit';
 
 // A blob's address dies with its page, and localStorage is too small for a photo.
-const openShelf = (): Promise<Cache> => caches.open('aside-photos');
+const SHELF = 'aside-photos';
+const openShelf = (): Promise<Cache> => caches.open(SHELF);
 
 const displayed = new Map<string, string>();
 
@@ -60,4 +61,5 @@ export const photos: Photos = {
     displayed.delete(uri);
     await (await openShelf()).delete(uri);
   },
+  discardAll: async () => void (await caches.delete(SHELF)),
 };

@@ -9,7 +9,7 @@ const NO_ROTATION = 0;
 const KEEP_METADATA = false;
 
 /** The iOS app and its extension share the saved draft, so both must see its photo. */
-function photoFolder(): Directory {
+export function photoFolder(): Directory {
   const folder = new Directory(sharedCache(), 'photos');
   folder.create({ intermediates: true, idempotent: true });
   return folder;

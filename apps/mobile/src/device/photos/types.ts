@@ -13,4 +13,5 @@ export interface Photos {
   readBytes(uri: string): Promise<ArrayBuffer>;
   /** Removes the device's copy. */
   discard(uri: string): Promise<void>;
+  discardAll(): Promise<void>;
 }
