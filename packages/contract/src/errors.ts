@@ -11,7 +11,6 @@ export const ERROR_STATUS = {
   too_large: 413,
   quota_exceeded: 429,
   rate_limited: 429,
-  internal: 500,
   unavailable: 503,
 } as const;
 

@@ -1,0 +1,56 @@
+import { APP_NAME } from '@aside/contract';
+import { version } from '../../../package.json';
+import { cardRoutes } from './cards/routes';
+import { erasureRoutes } from './erasure/routes';
+import { ApiError, replyWithError } from './http/api-error';
+import { limitBodies } from './http/body-limit';
+import { healthRoutes } from './http/health';
+import { settleOrigin } from './http/origin';
+import { previewRoutes } from './http/preview';
+import { createRoutes, type Routes } from './http/routes';
+import { legalRoutes } from './legal/routes';
+import { mediaRoutes } from './media/routes';
+import { reportRoutes } from './reports/routes';
+import { requestRoutes } from './requests/routes';
+import type { Services } from './services';
+import { sessionRoutes } from './sessions/routes';
+import { usageRoutes } from './usage/routes';
+
+const FEATURES = [
+  healthRoutes,
+  sessionRoutes,
+  requestRoutes,
+  mediaRoutes,
+  cardRoutes,
+  reportRoutes,
+  usageRoutes,
+  erasureRoutes,
+  legalRoutes,
+];
+
+export function createApp(services: Services, billingRoutes: Routes, previewDir: string): Routes {
+  const { settings, log } = services;
+  const app = createRoutes();
+  app.use(settleOrigin(settings), limitBodies(settings));
+  for (const routes of FEATURES) app.route('/', routes(services));
+  app.route('/', billingRoutes);
+
+  app.openAPIRegistry.registerComponent('securitySchemes', 'session', {
+    type: 'http',
+    scheme: 'bearer',
+  });
+  let document: object | undefined;
+  app.get('/openapi.json', c =>
+    c.json(
+      (document ??= app.getOpenAPI31Document({
+        openapi: '3.1.0',
+        info: { title: APP_NAME, version },
+      }))
+    )
+  );
+  if (!settings.isPublic) app.route('/', previewRoutes(previewDir));
+
+  app.onError((error, c) => replyWithError(error, c, log));
+  app.notFound(c => replyWithError(new ApiError('not_found', 'There is no such route.'), c, log));
+  return app;
+}

@@ -1,0 +1,89 @@
+import { expireMedia } from '../media/media';
+import type { Services } from '../services';
+import { changeUser } from '../sessions/users';
+import type { Db } from '../storage/schema';
+
+/** Small enough that no other request waits long for the database. */
+const BATCH = 100;
+
+/** Their cards and reports go with them. */
+export async function eraseRequests(trx: Db, ids: string[]): Promise<void> {
+  await expireMedia(trx, 'requestId', ids);
+  await trx.deleteFrom('requests').where('id', 'in', ids).execute();
+}
+
+async function eraseAccountBatch(trx: Db, userId: string): Promise<void> {
+  const events = trx
+    .selectFrom('usageEvents')
+    .select('id')
+    .where('userId', '=', userId)
+    .limit(BATCH);
+  const { numDeletedRows } = await trx
+    .deleteFrom('usageEvents')
+    .where('id', 'in', events)
+    .executeTakeFirstOrThrow();
+  if (numDeletedRows > 0) return;
+  await expireMedia(trx, 'userId', [userId]);
+  await trx.deleteFrom('users').where('id', '=', userId).execute();
+}
+
+/** Sends the user to the back of the line, so that a long history holds up nobody else's erasure. */
+async function eraseUserBatch(trx: Db, id: string, now: number): Promise<void> {
+  const user = await trx
+    .updateTable('users')
+    .set({ erasingSince: now })
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirst();
+  if (!user) return;
+  const requests = await trx
+    .selectFrom('requests')
+    .select('id')
+    .where('userId', '=', id)
+    .where('seq', '<=', user.clearedSeq)
+    .limit(BATCH)
+    .execute();
+  if (requests.length > 0)
+    return eraseRequests(
+      trx,
+      requests.map(request => request.id)
+    );
+  return user.tokenHash === null
+    ? eraseAccountBatch(trx, id)
+    : changeUser(trx, id, { erasingSince: null });
+}
+
+/** Does a little of whatever is waiting. False means that there was nothing. */
+async function eraseSome({ storage, files, clock }: Services): Promise<boolean> {
+  const now = clock.now();
+  const user = await storage.db
+    .selectFrom('users')
+    .select('id')
+    .where('erasingSince', 'is not', null)
+    .orderBy('erasingSince')
+    .limit(1)
+    .executeTakeFirst();
+  if (user) await storage.write(trx => eraseUserBatch(trx, user.id, now));
+
+  const media = await storage.db
+    .selectFrom('media')
+    .select('key')
+    .where('expiresAt', '<=', now)
+    .limit(BATCH)
+    .execute();
+  const keys = media.map(row => row.key);
+  for (const key of keys) await files.remove(key);
+  if (keys.length > 0)
+    await storage.write(trx => trx.deleteFrom('media').where('key', 'in', keys).execute());
+  return user !== undefined || keys.length > 0;
+}
+
+/** What is left to erase is all in the database, so a restart carries on where this stopped. */
+export function createErasureSweep(services: Services): () => Promise<void> {
+  // The last process may have died between erasing and scrubbing.
+  let needsScrub = true;
+  return async () => {
+    while (!services.board.isDraining && (await eraseSome(services))) needsScrub = true;
+    if (needsScrub) needsScrub = !(await services.storage.scrub());
+  };
+}

@@ -1,0 +1,13 @@
+import { pino, type DestinationStream, type Logger } from 'pino';
+
+export type Log = Logger;
+
+/** Drivers hang the failing row or request on an error's other fields. */
+function withoutContent(error: NodeJS.ErrnoException): object {
+  return { type: error.name, code: error.code, stack: error.stack };
+}
+
+/** JSON lines on standard output. Nothing that a user wrote, and no token, is ever passed in. */
+export function createLog(level: string, destination?: DestinationStream): Log {
+  return pino({ level, serializers: { err: withoutContent } }, destination);
+}

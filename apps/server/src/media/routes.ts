@@ -1,0 +1,67 @@
+import { HOUR_MS } from '@aside/contract';
+import { uploadSchema } from '@aside/contract/schemas';
+import { z } from 'zod';
+import { spend } from '../http/allowance';
+import { ApiError } from '../http/api-error';
+import { createRoutes, ERRORS, JPEG, json, type Routes } from '../http/routes';
+import type { Services } from '../services';
+import { signedIn } from '../sessions/signed-in';
+import { cleanUpload } from './jpeg';
+import { findMedia, saveMedia } from './media';
+import { isSigned } from './signed-url';
+
+export function mediaRoutes(services: Services): Routes {
+  const { storage, settings, files, clock } = services;
+  const routes = createRoutes();
+
+  routes.openapi(
+    {
+      method: 'post',
+      path: '/media',
+      summary: 'Upload a photo',
+      ...signedIn(services),
+      request: { body: { content: JPEG, required: true } },
+      responses: { 201: json(uploadSchema, 'Its key, good for a day'), ...ERRORS },
+    },
+    async c => {
+      const { id } = c.get('user');
+      const allowance = {
+        key: `uploads ${services.sign(id)}`,
+        limit: settings.ASIDE_UPLOADS_PER_HOUR,
+        periodMs: HOUR_MS,
+        refusal: 'Too many photos were uploaded. Try again later.',
+      };
+      await storage.write(trx => spend(trx, allowance, clock.now()));
+      const bytes = Buffer.from(await c.req.arrayBuffer());
+      const photo = await cleanUpload(bytes, settings.ASIDE_PHOTO_PIXELS);
+      return c.json({ key: await saveMedia(services, id, photo) }, 201);
+    }
+  );
+
+  routes.openapi(
+    {
+      method: 'get',
+      path: '/media/{key}',
+      summary: 'Fetch an image by its signed URL',
+      request: {
+        params: z.object({ key: z.string() }),
+        query: z.object({ expires: z.string().optional(), signature: z.string().optional() }),
+      },
+      responses: { 200: { description: 'The image', content: JPEG }, ...ERRORS },
+    },
+    async c => {
+      const { key } = c.req.valid('param');
+      const isAllowed = isSigned(services, key, c.req.valid('query'));
+      const bytes =
+        isAllowed && (await findMedia(storage.db, key, clock.now())) && (await files.get(key));
+      if (!bytes)
+        throw new ApiError('not_found', 'This image does not exist, or its link has expired.');
+      return c.body(bytes, 200, {
+        'Content-Type': 'image/jpeg',
+        'Cache-Control': 'private, max-age=3600',
+      });
+    }
+  );
+
+  return routes;
+}

@@ -1,0 +1,146 @@
+import {
+  DAY_MS,
+  isImageModel,
+  requestKind,
+  roundLocation,
+  type ModelInfo,
+  type NewRequest,
+} from '@aside/contract';
+import { v7 as uuid } from 'uuid';
+import { readEntitlement } from '../billing/entitlement';
+import { spend } from '../http/allowance';
+import { ApiError, unavailable } from '../http/api-error';
+import { findMedia, keepMedia } from '../media/media';
+import { refusalOf } from '../quota/quota';
+import type { Services } from '../services';
+import { changeUser, lockUser } from '../sessions/users';
+import { flag, type Db, type RequestRow, type UserRow } from '../storage/schema';
+import { readFollowUp } from './follow-up';
+import { LEASE_MS } from './leases';
+import { findRequest, noSuchRequest, runningIdsOf, type ListedRequest } from './queries';
+import { runRequest, type Job } from './run';
+
+function availableModel({ models }: Services, id: NewRequest['model']): ModelInfo {
+  const model = models.list().find(listed => listed.id === id);
+  if (!model?.available)
+    throw new ApiError('model_unavailable', 'This model is not available. Choose another.');
+  return model;
+}
+
+async function checkQuota(
+  { settings }: Services,
+  trx: Db,
+  user: UserRow,
+  now: number
+): Promise<void> {
+  const { plan } = await readEntitlement(trx, user.id, now, settings.isPublic);
+  const running = (await runningIdsOf(trx, user.id)).length;
+  const refusal = refusalOf({ counts: user, plan, running }, settings, now);
+  if (refusal) throw refusal;
+  if (plan === 'pro') return;
+  const allowance = {
+    key: 'free requests',
+    limit: settings.ASIDE_FREE_REQUESTS_PER_DAY,
+    periodMs: DAY_MS,
+    refusal: 'Free requests are paused for everyone for now. Try again later.',
+  };
+  await spend(trx, allowance, now);
+}
+
+async function keepPhoto(
+  trx: Db,
+  { id, userId, inputImageKey, createdAt }: RequestRow
+): Promise<void> {
+  if (inputImageKey === null) return;
+  const photo = await findMedia(trx, inputImageKey, createdAt);
+  if (photo?.userId !== userId) {
+    throw new ApiError('not_found', 'inputImageKey: this photo does not exist, or has expired');
+  }
+  await keepMedia(trx, [inputImageKey], id);
+}
+
+/** Stores the request as running. That row is its reservation of one unit. */
+async function reserve(
+  services: Services,
+  trx: Db,
+  user: UserRow,
+  id: string,
+  input: NewRequest
+): Promise<Job> {
+  const now = services.clock.now();
+  const model = availableModel(services, input.model);
+  const { context, imageKey } = await readFollowUp(trx, user.id, input);
+  const photoKey = input.inputImageKey ?? imageKey;
+  const isImage = isImageModel(model.id);
+  const location = input.location && !isImage ? roundLocation(input.location) : undefined;
+  const caption = (isImage && input.caption) || null;
+  const row: RequestRow = {
+    id,
+    userId: user.id,
+    seq: user.lastSeq + 1,
+    model: model.id,
+    modelLabel: model.label,
+    demo: flag(services.settings.isDemo),
+    kind: requestKind(model.id, photoKey !== null),
+    prompt: input.prompt,
+    caption,
+    captionPosition: caption === null ? null : (input.captionPosition ?? 'bottom'),
+    inputImageKey: input.inputImageKey ?? null,
+    followUpCard: input.followUpCard ?? null,
+    followUpRequest: input.followUpRequest ?? null,
+    usedLocation: flag(location !== undefined),
+    status: 'running',
+    errorCode: null,
+    createdAt: now,
+    finishedAt: null,
+    leaseUntil: now + LEASE_MS,
+    text: null,
+    sources: null,
+    imageKey: null,
+    thumbnailKey: null,
+    imageWidth: null,
+    imageHeight: null,
+    tokensIn: null,
+    tokensOut: null,
+  };
+  await keepPhoto(trx, row);
+  await checkQuota(services, trx, user, now);
+  if (!(await insertRequest(trx, row))) throw noSuchRequest();
+  const timezone = input.timezone ?? user.timezone;
+  await changeUser(trx, user.id, { lastSeq: row.seq, timezone });
+  return { row, context, photoKey, location, timezone };
+}
+
+/** False if the id is someone else's. */
+async function insertRequest(trx: Db, row: RequestRow): Promise<boolean> {
+  const { numInsertedOrUpdatedRows } = await trx
+    .insertInto('requests')
+    .values(row)
+    .onConflict(conflict => conflict.column('id').doNothing())
+    .executeTakeFirstOrThrow();
+  return numInsertedOrUpdatedRows === 1n;
+}
+
+/** Starts a request at once. A repeat of an id gives the first request, and starts nothing. */
+export async function acceptRequest(
+  services: Services,
+  userId: string,
+  input: NewRequest
+): Promise<ListedRequest> {
+  const { storage, board } = services;
+  if (board.isDraining) throw unavailable();
+  const id = input.id ?? uuid();
+  const accepted = await storage.write(async trx => {
+    const user = await lockUser(trx, userId);
+    return (await findRequest(trx, userId, id)) ?? reserve(services, trx, user, id, input);
+  });
+
+  if ('row' in accepted) {
+    board.start(id, userId, (draft, signal) => runRequest(services, accepted, draft, signal));
+    return { ...accepted.row, shareTokens: null };
+  }
+  if (accepted.model !== input.model || accepted.prompt !== input.prompt) {
+    throw new ApiError('conflict', 'id: was already used for a different request');
+  }
+  return accepted;
+}

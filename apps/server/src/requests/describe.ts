@@ -1,0 +1,48 @@
+import type { AskRequest, AskResponse, DraftUpdate, Source } from '@aside/contract';
+import { signedUrl } from '../media/signed-url';
+import type { Services } from '../services';
+import type { RequestRow } from '../storage/schema';
+import { isoTime } from '../time';
+import type { ListedRequest } from './queries';
+
+export function sourcesOf({ sources }: Pick<RequestRow, 'sources'>): Source[] {
+  return sources === null ? [] : (JSON.parse(sources) as Source[]);
+}
+
+function describeResponse(services: Services, origin: string, row: RequestRow): AskResponse {
+  return {
+    text: row.text,
+    imageUrl: row.imageKey && signedUrl(services, origin, row.imageKey),
+    thumbnailUrl: row.thumbnailKey && signedUrl(services, origin, row.thumbnailKey),
+    imageWidth: row.imageWidth,
+    imageHeight: row.imageHeight,
+    sources: sourcesOf(row),
+  };
+}
+
+/** A request as its owner sees it. */
+export function describeRequest(
+  services: Services,
+  origin: string,
+  row: ListedRequest,
+  draft: DraftUpdate | null = null
+): AskRequest {
+  return {
+    id: row.id,
+    model: row.model,
+    modelLabel: row.modelLabel,
+    demo: row.demo === 1,
+    kind: row.kind,
+    prompt: row.prompt,
+    caption: row.caption,
+    captionPosition: row.captionPosition,
+    usedLocation: row.usedLocation === 1,
+    status: row.status,
+    errorCode: row.errorCode,
+    createdAt: isoTime(row.createdAt),
+    finishedAt: isoTime(row.finishedAt),
+    draft: row.status === 'running' ? draft : null,
+    response: row.status === 'done' ? describeResponse(services, origin, row) : null,
+    shareTokens: row.shareTokens?.split(' ') ?? [],
+  };
+}

@@ -1,0 +1,59 @@
+import type { DraftUpdate } from '@aside/contract';
+import type { DraftSink } from '@aside/models';
+
+const GATHER_MS = 100;
+
+/**
+ * The words of a running answer. A cursor counts everything ever appended, so it tells how much of
+ * the present text its holder has, with no record of who has read what.
+ */
+export class Draft implements DraftSink {
+  #text = '';
+  /** The cursor at which `#text` begins. */
+  #start = 0;
+  #announced = 0;
+  #pause: NodeJS.Timeout | undefined;
+
+  /** `announce` is called for the first words at once, and then at most every 100 ms. */
+  constructor(private readonly announce: () => void) {}
+
+  get #cursor(): number {
+    return this.#start + this.#text.length;
+  }
+
+  append(words: string): void {
+    this.#text += words;
+    if (!this.#pause) this.#flush();
+  }
+
+  clear(): void {
+    if (this.#text === '') return;
+    this.#start = this.#cursor + 1;
+    this.#text = '';
+    if (!this.#pause) this.#flush();
+  }
+
+  /** Whether a poll from this cursor should be answered now, rather than gather more. */
+  hasNews(after: number): boolean {
+    return this.#announced > after;
+  }
+
+  since(after: number): DraftUpdate | null {
+    const cursor = this.#cursor;
+    if (cursor === 0) return null;
+    const from = after >= this.#start && after <= cursor ? after - this.#start : 0;
+    return { cursor, from, text: this.#text.slice(from) };
+  }
+
+  close(): void {
+    clearTimeout(this.#pause);
+  }
+
+  #flush(): void {
+    this.#pause = undefined;
+    if (this.#announced === this.#cursor) return;
+    this.#announced = this.#cursor;
+    this.#pause = setTimeout(() => this.#flush(), GATHER_MS);
+    this.announce();
+  }
+}

@@ -1,0 +1,16 @@
+import { existsSync, readFileSync } from 'node:fs';
+import { parse } from 'dotenv';
+import { SetupError, type Environment } from './settings';
+
+/** The file's variables. They are kept out of `process.env`, where an SDK might read them. */
+export function readEnvFile(path: string): Environment {
+  if (!existsSync(path)) return {};
+  const text = new TextDecoder().decode(readFileSync(path));
+  if (text.includes('\0')) throw new SetupError(`${path} must be saved as UTF-8`);
+  const env = parse(text);
+  // dotenv skips a line that it cannot read, which would quietly leave a key or a limit unset.
+  for (const [, name = ''] of text.matchAll(/^[^#=\n]*?\b(ASIDE_\w+)/gm)) {
+    if (!(name in env)) throw new SetupError(`${name} in ${path} must be written as ${name}=value`);
+  }
+  return env;
+}

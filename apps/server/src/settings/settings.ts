@@ -1,0 +1,79 @@
+import { MODEL_IDS } from '@aside/contract';
+import { PROVIDER_IDS, type ModelsOptions } from '@aside/models';
+import { billingProblems } from '../billing/settings';
+import { PUBLIC_DEFAULTS, settingName, settingsSchema, type SettingValues } from './schema';
+
+export type Environment = Record<string, string | undefined>;
+
+export interface Settings extends SettingValues {
+  isPublic: boolean;
+  /** Local mode with no provider key at all: the stand-ins answer. */
+  isDemo: boolean;
+  /** Everything that `createModels` takes from the settings. */
+  models: Omit<ModelsOptions, 'warn'>;
+}
+
+/** Its message tells the operator what to fix, so it is printed without a stack. */
+export class SetupError extends Error {}
+
+const LOOPBACK = ['127.0.0.1', 'localhost', '::1'];
+const S3_SETTINGS = ['ASIDE_S3_URL', 'ASIDE_S3_KEY', 'ASIDE_S3_SECRET'] as const;
+
+function modelOptions(values: SettingValues): Settings['models'] {
+  const accounts: ModelsOptions['accounts'] = {};
+  for (const id of PROVIDER_IDS) {
+    const name = settingName(id);
+    const key = values[`${name}_KEY`];
+    if (key)
+      accounts[id] = { key, url: values[`${name}_URL`], retryUrl: values[`${name}_RETRY_URL`] };
+  }
+  const slots = MODEL_IDS.map(id => [id, values[settingName(id)]]);
+  return {
+    accounts,
+    slots: Object.fromEntries(slots) as ModelsOptions['slots'],
+    answerUnits: values.ASIDE_ANSWER_LENGTH,
+    patience: {
+      deadlineMs: values.ASIDE_DEADLINE_MS,
+      textSilenceMs: values.ASIDE_TEXT_SILENCE_MS,
+      imageSilenceMs: values.ASIDE_IMAGE_SILENCE_MS,
+    },
+  };
+}
+
+function* conflicts(values: SettingValues, isPublic: boolean, hasKey: boolean): Iterable<string> {
+  if (!isPublic && !LOOPBACK.includes(values.ASIDE_HOST)) {
+    yield 'ASIDE_HOST must be 127.0.0.1 in local mode. Set ASIDE_PUBLIC_URL to serve other machines';
+  }
+  if (isPublic && !hasKey) {
+    yield 'ASIDE_PUBLIC_URL needs a provider key, such as ASIDE_OPENAI_KEY: the demo is local only';
+  }
+  if (values.ASIDE_DATABASE_URL && !values.ASIDE_SECRET) {
+    yield 'ASIDE_SECRET must be set with ASIDE_DATABASE_URL, and be the same in every process';
+  }
+  const unset = S3_SETTINGS.filter(name => !values[name]);
+  if (unset.length < S3_SETTINGS.length) {
+    yield* unset.map(name => `${name} must be set with the other ASIDE_S3_ settings`);
+  }
+  yield* billingProblems(values, isPublic);
+}
+
+export function parseSettings(env: Environment): Settings {
+  const trimmed = Object.entries(env).map(([name, value]) => [name, value?.trim()]);
+  const given: Environment = Object.fromEntries(trimmed.filter(([, value]) => value));
+  const isPublic = given.ASIDE_PUBLIC_URL !== undefined;
+  const parsed = settingsSchema.safeParse({ ...(isPublic ? PUBLIC_DEFAULTS : {}), ...given });
+  if (!parsed.success) {
+    const lines = parsed.error.issues.map(({ path, message }) => `${String(path[0])} ${message}`);
+    throw new SetupError([...new Set(lines)].join('\n'));
+  }
+  const models = modelOptions(parsed.data);
+  const hasKey = Object.keys(models.accounts).length > 0;
+  const problems = [...conflicts(parsed.data, isPublic, hasKey)];
+  if (problems.length > 0) throw new SetupError(problems.join('\n'));
+  return { ...parsed.data, isPublic, isDemo: !hasKey, models };
+}
+
+/** Names with our prefix that mean nothing, such as ASIDE_OPENAI_API_KEY. */
+export function unknownSettings(env: Environment): string[] {
+  return Object.keys(env).filter(name => /^ASIDE_/i.test(name) && !(name in settingsSchema.shape));
+}
