@@ -58,7 +58,7 @@ function report({ ask, options }: Job, fault: Fault, remedy: Remedy, attempts: n
       provider: ADAPTERS[provider].name,
       model,
       keySetting: `${prefix}_KEY`,
-      urlSetting: attempts === 1 ? `${prefix}_URL` : `${prefix}_RETRY_URL or ${prefix}_URL`,
+      urlSetting: `${prefix}_${attempts > 1 && options.accounts[provider]?.retryUrl ? 'RETRY_URL' : 'URL'}`,
       slotSetting: `ASIDE_${ask.model.toUpperCase()}`,
     })
   );

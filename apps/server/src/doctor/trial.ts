@@ -1,0 +1,78 @@
+import { isImageModel, type ModelId } from '@aside/contract';
+import { createModels, type Ask, type Outcome } from '@aside/models';
+import sharp from 'sharp';
+import { toJpeg } from '../media/jpeg';
+import type { Settings } from '../settings/settings';
+
+export interface Finding {
+  works: boolean;
+  summary: string;
+  advice: string[];
+}
+
+const TEXT_PROMPT =
+  'In two sentences: what colour is this picture, and what is one news headline from my country today? Search the web, and cite the source.';
+const IMAGE_PROMPT = 'A plain teal circle on a white background';
+const LONDON = {
+  lat: 51.501,
+  lng: -0.125,
+  accuracyM: 100,
+  city: 'London',
+  region: 'England',
+  country: 'GB',
+};
+
+/** A text slot gets a search, a photo and a place at once, so that one call proves all three. */
+async function sampleAsk(model: ModelId): Promise<Ask> {
+  const ask = { model, context: [], timezone: 'Europe/London', now: Date.now() };
+  if (isImageModel(model)) return { ...ask, prompt: IMAGE_PROMPT };
+  const photo = await sharp({
+    create: { width: 256, height: 256, channels: 3, background: 'teal' },
+  })
+    .jpeg()
+    .toBuffer();
+  return { ...ask, prompt: TEXT_PROMPT, photo, place: LONDON };
+}
+
+async function judge(outcome: Outcome): Promise<Finding> {
+  if (outcome.type === 'text') {
+    const { length } = outcome.sources;
+    const summary = `answered with ${length} ${length === 1 ? 'source' : 'sources'}`;
+    const advice = 'It cited nothing. If that repeats, check that the account may use web search.';
+    return { works: true, summary, advice: length > 0 ? [] : [advice] };
+  }
+  if (outcome.type === 'image') {
+    return toJpeg(outcome.bytes).then(
+      ({ width, height }) => ({ works: true, summary: `drew ${width}×${height}`, advice: [] }),
+      () => ({ works: false, summary: 'sent a picture that cannot be decoded', advice: [] })
+    );
+  }
+  if (outcome.type === 'failed' && outcome.code === 'content_blocked') {
+    const advice = "Check the account's content settings, or try another model.";
+    return { works: false, summary: 'declined a harmless request', advice: [advice] };
+  }
+  return { works: false, summary: 'failed', advice: [] };
+}
+
+/** One real request to a slot, made just as a user's is. */
+export async function trySlot(settings: Settings, model: ModelId): Promise<Finding> {
+  const warnings = new Set<string>();
+  const models = createModels({
+    ...settings.models,
+    warn({ status, code, param }, message) {
+      const evidence = [status && `HTTP ${status}`, code, param].filter(Boolean).join(', ');
+      warnings.add(evidence ? `${message} (${evidence})` : message);
+    },
+  });
+  const noDraft = { append(): void {}, clear(): void {} };
+  const outcome = await models.run(await sampleAsk(model), noDraft, new AbortController().signal);
+  await models.close();
+
+  const { works, summary, advice } = await judge(outcome);
+  const neededRetry = works && warnings.size > 0;
+  return {
+    works,
+    summary: neededRetry ? `${summary}, but only on the retry` : summary,
+    advice: [...warnings, ...advice],
+  };
+}
