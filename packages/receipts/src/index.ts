@@ -1,4 +1,4 @@
-export { createAppStore } from './apple/client';
+export { createAppStore, type AppStoreOptions } from './apple/client';
 export type { ServiceAccount } from './google/access-token';
-export { createGooglePlay } from './google/client';
+export { createGooglePlay, type GooglePlayOptions } from './google/client';
 export * from './types';

@@ -20,8 +20,6 @@ export const billingMigration: Migration = {
       .addColumn('mustStopRenewal', 'integer', column => column.notNull())
       .addColumn('checkAt', 'bigint')
       .addColumn('failedChecks', 'integer', column => column.notNull())
-      .addColumn('evictionWindowStart', 'bigint')
-      .addColumn('evictions', 'integer', column => column.notNull())
       .execute();
     await schema
       .createIndex('subscriptionsByCheck')

@@ -45,14 +45,17 @@ describe('store settings', () => {
     expect(JSON.stringify(issues)).not.toContain(value.slice(-8).trim());
   });
 
-  it('needs nothing of a store that is not used', () => {
-    expect(billingProblems(schema.parse({}), true)).toEqual([]);
+  it('needs nothing of a store that is not used, even if card links name its app', () => {
+    const values = schema.parse({ ASIDE_APPLE_BUNDLE_ID: 'a.b', ASIDE_GOOGLE_PACKAGE: 'a.b' });
+    expect(billingProblems(values, true)).toEqual([]);
   });
 
   it('names each setting that a half-configured store lacks', () => {
-    expect(billingProblems(schema.parse({ ASIDE_GOOGLE_PACKAGE: 'a.b' }), false)).toEqual([
+    expect(
+      billingProblems(schema.parse({ ASIDE_GOOGLE_PUSH_EMAIL: 'a@b.example' }), false)
+    ).toEqual([
+      expect.stringMatching(/^ASIDE_GOOGLE_PACKAGE /),
       expect.stringMatching(/^ASIDE_GOOGLE_SERVICE_ACCOUNT /),
-      expect.stringMatching(/^ASIDE_GOOGLE_PUSH_EMAIL /),
     ]);
   });
 

@@ -45,6 +45,12 @@ export const billingSettings = {
     .string()
     .default('$9.99')
     .describe("The monthly price that Upgrade shows until the store's own is known"),
+  ASIDE_PURCHASES_PER_HOUR: z
+    .string()
+    .regex(/^[1-9]\d*$/, { error: 'must be a whole number 1 or more, in digits only' })
+    .transform(Number)
+    .default(300)
+    .describe('Purchases and restores, per user'),
   ASIDE_APPLE_BUNDLE_ID: z.string().optional().describe("The container app's bundle id"),
   ASIDE_APPLE_APP_ID: z
     .string()
@@ -112,7 +118,8 @@ const STAND_IN_SETTINGS = [
 export function billingProblems(values: BillingSettings, isPublic: boolean): string[] {
   const isSet = (name: keyof BillingSettings): boolean => values[name] !== undefined;
   const missing = Object.entries(STORE_SETTINGS).flatMap(([store, names]) => {
-    const given = names.find(isSet);
+    // The first may be set alone, for card links.
+    const given = names.slice(1).find(isSet);
     if (!given) return [];
     return names
       .filter(name => !isSet(name))

@@ -15,10 +15,10 @@ export function lockSubscription(
 ): Promise<SubscriptionRow> {
   const name = { isPublic, store, environment, storeId };
   const id = createHash('sha256').update(Object.values(name).join(':')).digest('base64url');
-  const counts = { mustStopRenewal: 0, failedChecks: 0, evictions: 0 };
+  const blank = { refundedPayments: '[]', mustStopRenewal: 0, failedChecks: 0 };
   return trx
     .insertInto('subscriptions')
-    .values({ id, ...name, ...unheardState(now), ...counts, refundedPayments: '[]' })
+    .values({ id, ...name, ...unheardState(now), ...blank })
     .onConflict(conflict => conflict.column('id').doUpdateSet({ storeId }))
     .returningAll()
     .executeTakeFirstOrThrow();

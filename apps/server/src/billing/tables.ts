@@ -26,8 +26,6 @@ export interface SubscriptionRow {
   /** When to ask the store again, or null if there is nothing left to learn. */
   checkAt: number | null;
   failedChecks: number;
-  evictionWindowStart: number | null;
-  evictions: number;
 }
 
 export interface SubscriptionHolderRow {

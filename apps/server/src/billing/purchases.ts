@@ -1,0 +1,89 @@
+import { DAY_MS, HOUR_MS, type Purchase } from '@aside/contract';
+import { InvalidReceipt, StoreUnavailable, type Snapshot } from '@aside/receipts/types';
+import { spend } from '../http/allowance';
+import { ApiError } from '../http/api-error';
+import type { Services } from '../services';
+import { lockUser } from '../sessions/users';
+import type { Db, UserRow } from '../storage/schema';
+import { addHolder, holdersOf, MAX_HOLDERS, removeHolder } from './holders';
+import { standingAt } from './plan';
+import { nextCheckAt } from './schedule';
+import type { Stores } from './stores';
+import { applySnapshot, lockSubscription, saveSubscription } from './subscriptions';
+import type { SubscriptionRow } from './tables';
+
+const EVICTIONS_PER_DAY = 5;
+
+/** Why this subscription cannot be claimed, if so. A payment problem is no reason: it may be mended. */
+function refusalOf(row: SubscriptionRow, seen: Snapshot | undefined, now: number): Error | null {
+  if (standingAt(row, now).status !== 'canceled') return null;
+  if (!seen) return new StoreUnavailable('The store did not answer.');
+  if (row.status === 'pending') return new ApiError('conflict', 'The payment is still pending.');
+  return new InvalidReceipt('It has expired, or was refunded or replaced.');
+}
+
+/** The purchase belongs to the store account, so whoever proves it gets a place. */
+async function takePlace(
+  trx: Db,
+  row: SubscriptionRow,
+  user: UserRow,
+  seen: Snapshot | undefined,
+  now: number
+): Promise<void> {
+  const others = (await holdersOf(trx, row.id)).filter(id => id !== user.id);
+  const [stalest] = others;
+  if (stalest && others.length >= MAX_HOLDERS) {
+    if (seen?.accountToken !== user.accountToken) {
+      const refusal = 'This subscription has moved too often today. Try again tomorrow.';
+      const key = `evictions ${row.id}`;
+      await spend(trx, { key, limit: EVICTIONS_PER_DAY, periodMs: DAY_MS, refusal }, now);
+    }
+    await removeHolder(trx, row.id, stalest);
+  }
+  await addHolder(trx, row.id, user.id, now);
+}
+
+/** Commits a purchase or a restore for this user, and gives the subscription's id. */
+export async function claimPurchase(
+  { storage, settings, clock, log }: Services,
+  stores: Stores,
+  user: UserRow,
+  { store, proof }: Purchase
+): Promise<string> {
+  const client = await stores.client(store);
+  const { key, snapshot: signed } = await client.openProof(proof);
+  const allowance = {
+    key: `purchases ${user.id}`,
+    limit: settings.ASIDE_PURCHASES_PER_HOUR,
+    periodMs: HOUR_MS,
+    refusal: 'Too many purchases and restores. Try again later.',
+  };
+  await storage.write(trx => spend(trx, allowance, clock.now()));
+  const live = await client.read(key).catch((err: unknown) => {
+    if (!(err instanceof StoreUnavailable)) throw err;
+    log.warn({ err, store }, 'Store did not confirm a purchase');
+  });
+  const seen = live ?? signed;
+
+  const now = clock.now();
+  const name = { ...key, store, isPublic: Number(settings.isPublic) };
+  const outcome = await storage.write(async trx => {
+    await lockUser(trx, user.id);
+    const held = await lockSubscription(trx, name, now);
+    // The test store remembers nothing, and would start a new month on every restore.
+    const isRunningTest = store === 'test' && standingAt(held, now).proUntil !== null;
+    const row = isRunningTest ? held : await applySnapshot(trx, held, seen, now);
+    const refusal = refusalOf(row, seen, now);
+    // A refusal leaves no new row behind, but a row that we had keeps what was learnt of it.
+    if (refusal && held.status === 'pending') throw refusal;
+    if (!refusal) await takePlace(trx, row, user, seen, now);
+    const isDue = !live || live.needsAcknowledging;
+    await saveSubscription(trx, {
+      ...row,
+      checkAt: isDue ? now : (row.checkAt ?? nextCheckAt(row, now)),
+    });
+    return refusal ?? row.id;
+  });
+  if (outcome instanceof Error) throw outcome;
+  return outcome;
+}
