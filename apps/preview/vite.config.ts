@@ -26,6 +26,10 @@ export default defineConfig({
       moduleTypes: { '.js': 'jsx' },
       // expo-modules-core imports its own types as if they were values.
       shimMissingExports: true,
+      // Pages of warnings about the libraries' code would bury those about ours.
+      onLog(level, log, report) {
+        if (level !== 'warn' || !log.message.includes('node_modules/')) report(level, log);
+      },
     },
   },
 });

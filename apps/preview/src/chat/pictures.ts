@@ -7,10 +7,6 @@ export async function keepPicture(url: string): Promise<void> {
   await (await caches.open(CACHE)).add(url);
 }
 
-export async function forgetPictures(): Promise<void> {
-  await caches.delete(CACHE);
-}
-
 async function readPicture(url: string): Promise<Blob | undefined> {
   return (await caches.match(url, { cacheName: CACHE }))?.blob();
 }

@@ -1,20 +1,13 @@
 import { APP_NAME } from '@aside/contract';
 import type { ReactElement } from 'react';
 import './page.css';
-import { forgetPictures } from '../chat/pictures';
 import { Phone } from '../phone/Phone';
-import { showSheet, START_OVER, useSheet } from '../phone/sheets';
+import { useSheet } from '../phone/sheets';
 import { dispatch, useScreen } from '../phone/use-screen';
 import { VIEW_IDS, VIEWS } from '../phone/views';
 import { Glyph } from './Glyph';
 import mark from './mark.svg';
-
-async function startOver(): Promise<void> {
-  if ((await showSheet(START_OVER)) !== 'erase') return;
-  await forgetPictures();
-  localStorage.clear();
-  location.replace('/');
-}
+import { startOver } from './start-over';
 
 export function Page(): ReactElement {
   const isWaiting = useSheet(state => state.open !== null);
