@@ -40,6 +40,7 @@ function mark(width: number, height: number, share: number): Sharp {
   const corner = 12 - side / 2;
   return sharp(
     Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="${corner} ${corner} ${side} ${side}">
+      <style>circle { fill: ${PALETTES.light.onAccent} }</style>
       <g fill="none" stroke="${PALETTES.light.onAccent}" stroke-width="2" stroke-linecap="round">${MARK_SHAPES}</g>
     </svg>`)
   );

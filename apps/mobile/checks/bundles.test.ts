@@ -1,0 +1,33 @@
+import { expect, it } from 'vitest';
+import {
+  buildBundle,
+  checkExtensionBundle,
+  checkPlatformSpecs,
+  EXTENSION_LIMIT_BYTES,
+} from './bundles';
+
+it('accepts an extension right at its limit, and refuses one byte more', () => {
+  const modules = ['/apps/mobile/src/ask/AskFlow.tsx'];
+  expect(checkExtensionBundle({ bytes: EXTENSION_LIMIT_BYTES, modules })).toEqual([]);
+  expect(checkExtensionBundle({ bytes: EXTENSION_LIMIT_BYTES + 1, modules })).toHaveLength(1);
+});
+
+it.each([
+  ['zod', '/node_modules/.pnpm/zod@4.7.2/node_modules/zod/index.js'],
+  ['navigation', '/node_modules/.pnpm/x/node_modules/@react-navigation/native/lib/index.js'],
+  ['History', '/apps/mobile/src/history/history-store.ts'],
+])('finds %s in the extension', (name, path) => {
+  expect(checkExtensionBundle({ bytes: 1, modules: [path] })).toEqual([
+    `The extension imports ${name}: ${path}`,
+  ]);
+});
+
+it("finds one platform's spec in the other's bundle", () => {
+  const bundle = { bytes: 1, modules: ['/apps/mobile/src/specs/NativeDeviceIOS.ts'] };
+  expect(checkPlatformSpecs(bundle, 'ios')).toEqual([]);
+  expect(checkPlatformSpecs(bundle, 'android')).toHaveLength(1);
+});
+
+it('fails on an entry that imports what a phone does not have', { timeout: 180_000 }, async () => {
+  await expect(buildBundle('checks/sources.ts', 'ios')).rejects.toThrow(/node:fs/);
+});

@@ -1,0 +1,90 @@
+import { execFile } from 'node:child_process';
+import { mkdtemp, readFile, realpath, rm, stat } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+import { promisify } from 'node:util';
+import type { Platform } from './autolinking';
+import { MOBILE, unless } from './sources';
+
+export const EXTENSION_LIMIT_BYTES = 2_400_000;
+
+const BARRED_FROM_EXTENSION = {
+  navigation: /\/node_modules\/(@react-navigation|react-native-screens)\/|\/src\/navigation\//,
+  History: /\/mobile\/src\/history\//,
+  zod: /\/node_modules\/zod\//,
+};
+
+export interface Bundle {
+  /** The size of its Hermes bytecode. */
+  bytes: number;
+  /** The path of each module. */
+  modules: string[];
+}
+
+const run = promisify(execFile);
+
+async function hermesCompiler(): Promise<string> {
+  const reactNative = await realpath(join(MOBILE, 'node_modules/react-native'));
+  const system = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
+  return join(reactNative, '../hermes-compiler/hermesc', system, 'hermesc');
+}
+
+/** Bundles and compiles an entry with the commands and flags of a release build. */
+export async function buildBundle(entry: string, platform: Platform): Promise<Bundle> {
+  const folder = await mkdtemp(join(tmpdir(), 'aside-bundle-'));
+  const [script, map, bytecode] = [join(folder, 'js'), join(folder, 'map'), join(folder, 'hbc')];
+  const options = {
+    'entry-file': resolve(MOBILE, entry),
+    platform,
+    dev: 'false',
+    minify: 'false',
+    'bundle-output': script,
+    'sourcemap-output': map,
+  };
+  try {
+    await run(
+      process.execPath,
+      [
+        'node_modules/expo/bin/cli',
+        'export:embed',
+        ...Object.entries(options).flatMap(([name, value]) => [`--${name}`, value]),
+      ],
+      { cwd: MOBILE, env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } }
+    );
+    const flags = ['-emit-binary', '-O', '-w', '-output-source-map'];
+    await run(await hermesCompiler(), [...flags, '-out', bytecode, script]);
+    return {
+      bytes: (await stat(bytecode)).size,
+      modules: JSON.parse(await readFile(map, 'utf8')).sources,
+    };
+  } finally {
+    await rm(folder, { recursive: true });
+  }
+}
+
+/** The Messages extension's bundle, as it ships. */
+export function measureExtension(): Promise<Bundle> {
+  return buildBundle('index.extension.ts', 'ios');
+}
+
+/** A spec throws as it is imported on a platform that lacks its module. */
+export function checkPlatformSpecs({ modules }: Bundle, platform: Platform): string[] {
+  const foreign =
+    platform === 'ios' ? /\/src\/specs\/\w+Android\.ts$/ : /\/src\/specs\/\w+IOS\.ts$/;
+  return modules
+    .filter(path => path.includes('/apps/mobile/src/') && foreign.test(path))
+    .map(path => `${path} would crash on ${platform}`);
+}
+
+export function checkExtensionBundle({ bytes, modules }: Bundle): string[] {
+  return [
+    ...unless(
+      bytes <= EXTENSION_LIMIT_BYTES,
+      `The extension has ${bytes} bytes of bytecode, over its ${EXTENSION_LIMIT_BYTES}`
+    ),
+    ...Object.entries(BARRED_FROM_EXTENSION).flatMap(([name, pattern]) => {
+      const found = modules.find(path => pattern.test(path));
+      return unless(!found, `The extension imports ${name}: ${found}`);
+    }),
+  ];
+}
