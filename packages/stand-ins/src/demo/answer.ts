@@ -1,11 +1,6 @@
 import type { Answer, Question } from '../providers/types';
 
-interface Lead {
-  heading: string;
-  advice: string;
-  site: string;
-  searchUrl: string;
-}
+type Lead = [advice: string, site: string, searchUrl: string];
 
 const TOPIC_WORDS = 7;
 const TOPIC_CHARACTERS = 60;
@@ -18,36 +13,27 @@ const FILLERS = new Set(
   will would you`.split(/\s+/)
 );
 
-const BACKGROUND: Lead = {
-  heading: 'Background',
-  advice: 'start with the encyclopedia',
-  site: 'Wikipedia',
-  searchUrl: 'https://en.wikipedia.org/w/index.php?search=',
-};
-const NEWS: Lead = {
-  heading: 'News',
-  advice: 'see what has been reported',
-  site: 'AP News',
-  searchUrl: 'https://apnews.com/search?q=',
-};
-const POSTS: Lead = {
-  heading: 'Right now',
-  advice: 'read what people are posting',
-  site: 'X',
-  searchUrl: 'https://x.com/search?q=',
-};
-const RESEARCH: Lead = {
-  heading: 'Research',
-  advice: 'look through the papers',
-  site: 'Semantic Scholar',
-  searchUrl: 'https://www.semanticscholar.org/search?q=',
-};
-const WEB: Lead = {
-  heading: 'Everything else',
-  advice: 'search the wider web',
-  site: 'DuckDuckGo',
-  searchUrl: 'https://duckduckgo.com/?q=',
-};
+const BACKGROUND: Lead = [
+  '**Background:** start with the encyclopedia',
+  'Wikipedia',
+  'https://en.wikipedia.org/w/index.php?search=',
+];
+const NEWS: Lead = [
+  '**News:** see what has been reported',
+  'AP News',
+  'https://apnews.com/search?q=',
+];
+const POSTS: Lead = ['**Right now:** read what people are posting', 'X', 'https://x.com/search?q='];
+const RESEARCH: Lead = [
+  '**Research:** look through the papers',
+  'Semantic Scholar',
+  'https://www.semanticscholar.org/search?q=',
+];
+const WEB: Lead = [
+  '**Everything else:** search the wider web',
+  'DuckDuckGo',
+  'https://duckduckgo.com/?q=',
+];
 
 /** The question without its opening words: short enough to quote, and to search for. */
 function topicOf(prompt: string): string {
@@ -85,11 +71,11 @@ export function demoAnswer({ model, prompt, photo, isFollowUp, instructions }: Q
       .filter(Boolean)
       .join(' '),
     'Until then, here is where to look:',
-    leads.map(({ heading, advice }, i) => `- **${heading}:** ${advice}.[${i + 1}]`).join('\n'),
+    leads.map(([advice], i) => `- ${advice}.[${i + 1}]`).join('\n'),
   ];
   return {
     text: paragraphs.join('\n\n'),
-    sources: leads.map(({ site, searchUrl }) => ({
+    sources: leads.map(([, site, searchUrl]) => ({
       title: `Search ${site} for “${topic}”`,
       url: `${searchUrl}${query}`,
     })),
