@@ -4,6 +4,7 @@ import { api } from '../api';
 import { connectivity } from '../device/connectivity';
 import { environment } from '../device/environment';
 import { cacheStore, sharedStore } from '../device/key-value';
+import { photos } from '../device/photos';
 import { createConnectionStore } from './connection';
 import { readSaved, save } from './saved';
 import { createUserStore } from './user-store';
@@ -29,7 +30,7 @@ export function onReconnect(listener: () => void): () => void {
 export const useUser = createUserStore({
   api,
   sharedStore,
-  cacheStore,
+  eraseDevice: () => Promise.all([sharedStore.clear(), cacheStore.clear(), photos.discardAll()]),
   timezone: () => environment.timezone(),
   onCleared: () => clearedListeners.forEach(listener => listener()),
 });

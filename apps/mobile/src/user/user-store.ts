@@ -11,7 +11,8 @@ const ME_KEY = 'me';
 interface UserOptions {
   api: Api;
   sharedStore: KeyValueStore;
-  cacheStore: KeyValueStore;
+  /** Removes all that the phone keeps of an account. */
+  eraseDevice(): Promise<unknown>;
   timezone(): string | undefined;
   /** The account on this phone is gone, and whatever memory holds of it must go too. */
   onCleared(): void;
@@ -33,7 +34,7 @@ export interface UserState {
 }
 
 export function createUserStore(options: UserOptions): UseBoundStore<StoreApi<UserState>> {
-  const { api, sharedStore, cacheStore, timezone, onCleared } = options;
+  const { api, sharedStore, eraseDevice, timezone, onCleared } = options;
   // Replies can cross. A read ranks by when it left and a write by when it came back, so a slow
   // read never undoes a purchase.
   let lastRank = 0;
@@ -104,8 +105,8 @@ export function createUserStore(options: UserOptions): UseBoundStore<StoreApi<Us
       async deleteAccount() {
         await api.deleteMe();
         clear();
-        await Promise.all([sharedStore.clear(), cacheStore.clear()]);
-        await get().resume();
+        // A fresh anonymous user takes its place, as on a new install.
+        await eraseDevice().finally(get().resume);
       },
 
       watch() {

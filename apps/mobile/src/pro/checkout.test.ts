@@ -1,0 +1,128 @@
+import { startTestServer, type TestServer } from '@aside/server/testing';
+import { afterAll, afterEach, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
+import { TestPhone } from '../api/testing/phone';
+import { createCheckout } from './checkout';
+
+let server: TestServer;
+beforeAll(async () => void (server = await startTestServer()));
+afterAll(() => server.close());
+afterEach(() => vi.useRealTimers());
+
+async function openUpgrade(phone = new TestPhone(server.url)) {
+  const api = phone.launch();
+  const offer = await api.getOffer();
+  const store = createCheckout(api, phone.billing);
+  onTestFinished(store.getState().watch());
+  const granted = new Promise<void>(resolve => {
+    store.subscribe(({ state }) => state.phase === 'granted' && resolve());
+  });
+  return {
+    phone,
+    granted,
+    buy: () => store.getState().buy(offer),
+    restore: store.getState().restore,
+    state: () => store.getState().state,
+    plan: async () => (await api.getMe()).plan,
+  };
+}
+
+test.each([
+  ['succeed', 'granted', 'pro'],
+  ['fail', 'failed', 'free'],
+  ['cancel', 'cancelled', 'free'],
+  ['pend', 'pending', 'free'],
+] as const)('a checkout told to %s is %s, on the %s plan', async (choice, phase, expected) => {
+  const { phone, buy, state, plan } = await openUpgrade();
+  phone.choice = choice;
+  await buy();
+  expect(state().phase).toBe(phase);
+  expect(await plan()).toBe(expected);
+});
+
+test('two quick taps open one checkout', async () => {
+  const { phone, buy } = await openUpgrade();
+  const purchase = vi.spyOn(phone.billing, 'purchase');
+  await Promise.all([buy(), buy()]);
+  expect(purchase).toHaveBeenCalledOnce();
+});
+
+test('a purchase is finished with the store only after the server has said yes', async () => {
+  const { phone, buy } = await openUpgrade();
+  const slow = phone.holdReply('POST /billing/purchases');
+  const bought = buy();
+  await slow.answered;
+  expect(phone.storeAccount.subscription?.state).toBe('paid');
+  slow.release();
+  await bought;
+  expect(phone.storeAccount.subscription?.state).toBe('finished');
+});
+
+test('a payment made while the server is away is delivered by itself, and not asked for twice', async () => {
+  const { phone, buy, state, granted, plan } = await openUpgrade();
+  const purchase = vi.spyOn(phone.billing, 'purchase');
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+  phone.isOnline = false;
+  await buy();
+  await buy();
+  await vi.advanceTimersToNextTimerAsync();
+  expect(state().phase).toBe('undelivered');
+  expect(phone.storeAccount.subscription?.state).toBe('paid');
+
+  phone.isOnline = true;
+  vi.advanceTimersToNextTimer();
+  vi.useRealTimers();
+  await granted;
+
+  expect(await plan()).toBe('pro');
+  expect(purchase).toHaveBeenCalledOnce();
+});
+
+test('a pending purchase brings Pro when it is approved', async () => {
+  const { phone, buy, granted, plan } = await openUpgrade();
+  phone.choice = 'pend';
+  await buy();
+  phone.billing.approve();
+  await granted;
+  expect(await plan()).toBe('pro');
+});
+
+test('a purchase left unfinished by a crash is delivered at the next launch', async () => {
+  const { phone, plan } = await openUpgrade();
+  phone.storeAccount.subscription = { proof: 'crashed', state: 'paid' };
+  const finished = new Promise(resolve => {
+    vi.spyOn(phone.billing, 'finish').mockImplementation(async purchase => resolve(purchase.proof));
+  });
+  await openUpgrade(phone);
+  expect(await finished).toBe('crashed');
+  expect(await plan()).toBe('pro');
+});
+
+test('a refused receipt gives the reason and stays unfinished', async () => {
+  const { phone, buy, state } = await openUpgrade();
+  const error = { code: 'invalid_receipt', message: 'That receipt is for another app.' };
+  phone.intercept('POST /billing/purchases', async () => Response.json({ error }, { status: 400 }));
+  await buy();
+  expect(state()).toEqual({ phase: 'refused', reason: error.message });
+  expect(phone.storeAccount.subscription?.state).toBe('paid');
+});
+
+test('a new phone on the same store account is Pro before anything is tapped', async () => {
+  const { phone, buy } = await openUpgrade();
+  await buy();
+  const newPhone = await openUpgrade(new TestPhone(server.url, phone.storeAccount));
+  expect(await newPhone.plan()).toBe('pro');
+});
+
+test('Restore tells apart an empty account, a silent store and a subscription', async () => {
+  const { phone, restore, state } = await openUpgrade();
+  await restore();
+  expect(state().phase).toBe('nothingActive');
+
+  phone.storeAccount.subscription = { proof: 'owned', state: 'finished' };
+  vi.spyOn(phone.billing, 'restore').mockRejectedValueOnce(new Error('Sign-in cancelled'));
+  await restore();
+  expect(state().phase).toBe('restoreFailed');
+
+  await restore();
+  expect(state().phase).toBe('granted');
+});
