@@ -1,12 +1,12 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AskFlow } from './ask/AskFlow';
 import { dispatch, startFollowUp } from './ask/use-ask';
 import { CardDetail, shareTokenOf } from './cards';
 import { ErrorBoundary, startCrashReports } from './crash';
 import { chatHost } from './device/chat-host';
-import { showNotice, UiRoot } from './ui';
+import { showNotice, UiRoot, useInsets } from './ui';
 import { useSession } from './user';
 
 startCrashReports();
@@ -51,21 +51,13 @@ function Screens(): ReactElement {
 }
 
 function InsetScreens(): ReactElement {
-  const { top, bottom: homeBar, left, right } = useSafeAreaInsets();
-  const [keyboard, setKeyboard] = useState(0);
-  // The keyboard covers the home bar.
-  const bottom = Math.max(keyboard, homeBar);
+  const { top, bottom, left, right } = useInsets(chatHost);
   const padding = {
     paddingTop: top,
     paddingBottom: bottom,
     paddingLeft: left,
     paddingRight: right,
   };
-
-  useEffect(
-    () => chatHost.subscribe(event => event.type === 'keyboard' && setKeyboard(event.inset)),
-    []
-  );
 
   return (
     <UiRoot insets={{ top, bottom }}>

@@ -9,7 +9,7 @@ import { switchOff } from '../location';
 import { Generating } from '../result/Generating';
 import { Result } from '../result/Result';
 import { ResultSummary } from '../result/ResultSummary';
-import { useConnection } from '../user';
+import { onReconnect } from '../user';
 import { AskHeader } from './AskHeader';
 import { dispatch, open, startFollowUp, submit, useAsk } from './use-ask';
 import { useDrawer, type Drawer } from './use-drawer';
@@ -18,10 +18,7 @@ function useOpening(): void {
   useEffect(() => {
     switchOff();
     void open();
-    const stops = [
-      environment.onForeground(open),
-      useConnection.subscribe((now, before) => now.online && !before.online && open()),
-    ];
+    const stops = [environment.onForeground(open), onReconnect(open)];
     return () => stops.forEach(stop => stop());
   }, []);
 }

@@ -85,17 +85,17 @@ export function createRunner(options: RunnerOptions, dispatch: (event: AskEvent)
   async function poll(
     id: string,
     signal: AbortSignal,
-    ifGone: AskEvent
+    ifGone: AskEvent = { type: 'cancelled' },
+    wait: number = LIMITS.waitSeconds
   ): Promise<AskEvent | undefined> {
     let after = 0;
     while (!signal.aborted) {
       try {
-        const request = await api.getRequest(id, { wait: LIMITS.waitSeconds, after, signal });
+        const request = await api.getRequest(id, { wait, after, signal });
         if (hasEnded(request)) return { type: 'ended', request };
-        if (request.draft && !signal.aborted) {
-          after = request.draft.cursor;
-          dispatch({ type: 'heard', update: request.draft });
-        }
+        if (!signal.aborted) dispatch({ type: 'heard', update: request.draft });
+        after = request.draft?.cursor ?? after;
+        wait = LIMITS.waitSeconds;
       } catch (error) {
         if (hasCode(error, 'not_found')) return ifGone;
         await new Promise<void>(resolve => setTimeout(resolve, BLIP_PAUSE_MS));
@@ -129,7 +129,7 @@ export function createRunner(options: RunnerOptions, dispatch: (event: AskEvent)
     startClock(id);
     // Never aborted: a cancel has to reach the server after the request that it names.
     const request = await inTurn(() => api.createRequest(body));
-    return hasEnded(request) ? { type: 'ended', request } : poll(id, signal, { type: 'cancelled' });
+    return hasEnded(request) ? { type: 'ended', request } : poll(id, signal);
   }
 
   /** Asks what became of the last try first, as it may have been answered and counted. */
@@ -146,7 +146,7 @@ export function createRunner(options: RunnerOptions, dispatch: (event: AskEvent)
     if (!earlier) return send(draft, model, id, signal);
     if (hasEnded(earlier)) return send(draft, model, options.newId(), signal);
     startClock(id);
-    return poll(id, signal, { type: 'cancelled' });
+    return poll(id, signal);
   }
 
   return {
@@ -165,7 +165,8 @@ export function createRunner(options: RunnerOptions, dispatch: (event: AskEvent)
       run(signal => {
         dispatch({ type: 'started', id, model, step: 'reopening' });
         startClock(id);
-        return poll(id, signal, ifGone);
+        // The first look is not held, so that the screen soon knows that it is still running.
+        return poll(id, signal, ifGone, 0);
       }),
     leave,
     cancel,

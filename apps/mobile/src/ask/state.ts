@@ -32,7 +32,7 @@ export type AskEvent =
   | { type: 'consentAsked' }
   | { type: 'consentClosed' }
   | { type: 'started'; id: string; step: Step; model: ModelId }
-  | { type: 'heard'; update: DraftUpdate }
+  | { type: 'heard'; update: DraftUpdate | null }
   | { type: 'ended'; request: AskRequest }
   | { type: 'failed'; problem: Problem; isOutcomeKnown: boolean }
   | { type: 'cancelled' }
@@ -80,7 +80,8 @@ function whileWorking(
 ): AskState {
   switch (event.type) {
     case 'heard': {
-      const words = job.words.slice(0, event.update.from) + event.update.text;
+      const { update } = event;
+      const words = update ? job.words.slice(0, update.from) + update.text : job.words;
       return { ...state, job: { step: 'asking', words } };
     }
     case 'ended': {

@@ -1,5 +1,5 @@
 import { textDirection } from '@aside/contract/markdown';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE, Text, textRunning, useTheme } from '../ui';
 
@@ -13,6 +13,7 @@ interface ExchangeProps {
 /** The layout that Generating and Result share, so that the words stay put when the answer ends. */
 export function Exchange({ prompt, footer, children }: ExchangeProps): ReactElement {
   const { colors } = useTheme();
+  const [isWhole, setWhole] = useState(false);
   return (
     <>
       <ScrollView
@@ -22,14 +23,19 @@ export function Exchange({ prompt, footer, children }: ExchangeProps): ReactElem
       >
         {prompt && (
           <View style={[styles.bubble, { backgroundColor: colors.accentFill }]}>
-            <Text numberOfLines={3} style={[styles.prompt, textRunning(textDirection(prompt))]}>
+            <Text
+              numberOfLines={isWhole ? undefined : 3}
+              suppressHighlighting
+              onPress={() => setWhole(!isWhole)}
+              style={[styles.prompt, textRunning(textDirection(prompt))]}
+            >
               {prompt.trim()}
             </Text>
           </View>
         )}
         {children}
       </ScrollView>
-      <View style={[styles.footer, { borderColor: colors.border }]}>{footer}</View>
+      {footer && <View style={[styles.footer, { borderColor: colors.border }]}>{footer}</View>}
     </>
   );
 }

@@ -20,3 +20,4 @@ export { Touchable } from './Touchable';
 export { UiRoot } from './UiRoot';
 export { rowRunning, textRunning } from './direction';
 export { MONOSPACE } from './monospace';
+export { useInsets } from './use-insets';
