@@ -21,7 +21,7 @@ const TIME = new Intl.DateTimeFormat('en-GB', {
 /** Without a language, a browser may draw Japanese with Chinese letterforms. */
 const KANA = /[\u3041-\u30FA]/;
 
-function linkPreviewTags(card: OpenedCard, appleAppId: string | undefined): Html {
+function linkPreviewTags(card: OpenedCard, appleAppId: number | undefined): Html {
   const { width, height } = thumbnailSize(card.response);
   const summary = [
     card.demo && 'Demo',
@@ -101,7 +101,7 @@ function origin({ demo, imageUrl, modelLabel }: OpenedCard): string {
     : `Written by ${modelLabel}, an AI model. It can be wrong, so check what matters.`;
 }
 
-export function cardPage(card: OpenedCard, appleAppId?: string): string {
+export function cardPage(card: OpenedCard, appleAppId?: number): string {
   const { text, sources } = card.response;
   return renderPage({
     title: card.preview,

@@ -62,7 +62,7 @@ describe("an image card's picture", () => {
       .toBuffer();
     const shape = { imageWidth: width, imageHeight: height };
 
-    const thumbnail = await imageThumbnail(image, shape);
+    const { bytes: thumbnail } = await imageThumbnail(image, shape);
     expect(thumbnail.length).toBeLessThan(300_000);
     expect(thumbnailSize(shape)).toEqual({ width: 1200, height: fitted });
     expect(await sharp(thumbnail).metadata()).toMatchObject({

@@ -1,13 +1,14 @@
 import { readFile } from 'node:fs/promises';
 import { SLOTS, type ModelId, type Source } from '@aside/contract';
 import type { Node, Renderer } from '@takumi-rs/core';
+import sharp from 'sharp';
 import { assetPath } from '../assets';
 import { FONT_WEIGHTS, fontFile } from './fonts';
 import { TEXT_PICTURE_SIZE } from './thumbnail';
 
 type Style = NonNullable<Node['style']>;
 
-export interface PictureFacts {
+interface PictureFacts {
   model: ModelId;
   modelLabel: string;
   demo: boolean;
@@ -118,9 +119,8 @@ function layout({ model, modelLabel, demo, sources }: PictureFacts): Node {
 }
 
 /** A JPEG. It holds none of the answer's words, which chats show beside it in any script. */
-export async function drawTextPicture(facts: PictureFacts): Promise<Buffer> {
+export async function drawTextPicture(facts: PictureFacts): Promise<Buffer<ArrayBuffer>> {
   const renderer = await (loaded ??= loadRenderer());
-  const { default: sharp } = await import('sharp');
   const pixels = await renderer.render(layout(facts), { ...TEXT_PICTURE_SIZE, format: 'raw' });
   // sharp's encoder is quicker than the renderer's own.
   return sharp(pixels, { raw: { ...TEXT_PICTURE_SIZE, channels: 4 } })

@@ -1,4 +1,6 @@
 import type { AskResponse } from '@aside/contract';
+import sharp from 'sharp';
+import { imageWork, type Jpeg } from '../media/jpeg';
 
 const WIDTH = 1200;
 /** WhatsApp shows nothing wider than 4:1. */
@@ -19,13 +21,17 @@ export function thumbnailSize({ imageWidth, imageHeight }: Shape): typeof TEXT_P
 }
 
 /** An image as link previews want it. An odd shape is padded, as a crop would cut the caption. */
-export async function imageThumbnail(image: Buffer, shape: Shape): Promise<Buffer> {
-  const { default: sharp } = await import('sharp');
-  const fitted = sharp(image).resize({ ...thumbnailSize(shape), fit: 'contain' });
-  let jpeg = image;
-  for (const quality of QUALITIES) {
-    jpeg = await fitted.jpeg({ quality }).toBuffer();
-    if (jpeg.length < MAX_BYTES) break;
-  }
-  return jpeg;
+export function imageThumbnail(image: Buffer, shape: Shape): Promise<Jpeg> {
+  const size = thumbnailSize(shape);
+  return imageWork(async () => {
+    let bytes = image;
+    for (const quality of QUALITIES) {
+      bytes = await sharp(image)
+        .resize({ ...size, fit: 'contain' })
+        .jpeg({ quality })
+        .toBuffer();
+      if (bytes.length < MAX_BYTES) break;
+    }
+    return { bytes, ...size };
+  });
 }

@@ -1,0 +1,41 @@
+import type { Card, OpenedCard } from '@aside/contract';
+import { sourcesOf } from '../requests/describe';
+import { isoTime } from '../time';
+import type { SharedCard } from './queries';
+
+export function cardUrl(origin: string, shareToken: string): string {
+  return `${origin}/c/${shareToken}`;
+}
+
+/** Its pictures' addresses never expire, as a chat may fetch one long after it was sent. */
+export function describeCard(origin: string, row: SharedCard): Card {
+  const url = cardUrl(origin, row.shareToken);
+  return {
+    shareToken: row.shareToken,
+    url,
+    model: row.model,
+    modelLabel: row.modelLabel,
+    demo: row.demo === 1,
+    preview: row.preview,
+    sourceCount: sourcesOf(row).length,
+    thumbnailUrl: `${url}/picture.jpg`,
+    imageUrl: row.imageKey && `${url}/image.jpg`,
+    createdAt: isoTime(row.createdAt),
+  };
+}
+
+export function describeOpenedCard(origin: string, row: SharedCard): OpenedCard {
+  const card = describeCard(origin, row);
+  return {
+    ...card,
+    answeredAt: isoTime(row.finishedAt ?? row.createdAt),
+    response: {
+      text: row.text,
+      imageUrl: card.imageUrl,
+      thumbnailUrl: card.imageUrl && card.thumbnailUrl,
+      imageWidth: row.imageWidth,
+      imageHeight: row.imageHeight,
+      sources: sourcesOf(row),
+    },
+  };
+}

@@ -1,0 +1,76 @@
+import { readFile } from 'node:fs/promises';
+import { z } from 'zod';
+import { assetPath } from '../assets';
+import { createRoutes, ERRORS, JPEG, type Routes } from '../http/routes';
+import { PAGE_HEADERS } from '../pages';
+import { ICON_FILE } from '../pages/icon';
+import type { Services } from '../services';
+import { DELETED_PAGE } from './page';
+import { readCard } from './queries';
+import type { Renderings } from './renderings';
+
+/** Any text: a token that was cut short reads as deleted, like any other unknown one. */
+export const cardParams = z.object({ shareToken: z.string() });
+
+/** A copy in a browser or a CDN would outlive the card. */
+export const NO_STORE = { 'Cache-Control': 'no-store', 'X-Robots-Tag': 'noindex' };
+
+const PLAIN_HEADERS = { ...PAGE_HEADERS, Vary: 'Accept-Encoding' };
+const GZIP_HEADERS = { ...PLAIN_HEADERS, 'Content-Encoding': 'gzip' };
+const TAKES_GZIP = /\bgzip\b(?!\s*;\s*q=0[.0]*\s*(,|$))/i;
+const HTML = { 'text/html': { schema: { type: 'string' } } } as const;
+
+const PICTURES = [
+  { name: 'picture', summary: "A card's picture, for a bubble or a link preview" },
+  { name: 'image', summary: "An image card's whole image, with its caption" },
+] as const;
+
+/** What a browser or a link preview fetches. Every client gets the same, with no redirect. */
+export function publicRoutes({ storage }: Services, renderings: Renderings): Routes {
+  const routes = createRoutes();
+
+  routes.openAPIRegistry.registerPath({
+    method: 'get',
+    path: '/c/{shareToken}',
+    summary: "A card's public page",
+    request: { params: cardParams },
+    responses: {
+      200: { description: 'The page', content: HTML },
+      410: { description: 'Deleted or unknown', content: HTML },
+    },
+  });
+  // The busiest route has nothing to validate, and a plain Response is the quickest to send.
+  routes.on('GET', ['/c/:shareToken', '/c/:shareToken/'], async c => {
+    const page = await renderings.page(c.get('origin'), c.req.param('shareToken'));
+    if (!page) return c.body(DELETED_PAGE, 410, PAGE_HEADERS);
+    return TAKES_GZIP.test(c.env.incoming.headers['accept-encoding'] ?? '')
+      ? new Response(page.gzip, { headers: { ...GZIP_HEADERS } })
+      : new Response(page.plain, { headers: { ...PLAIN_HEADERS } });
+  });
+
+  for (const { name, summary } of PICTURES) {
+    routes.openapi(
+      {
+        method: 'get',
+        path: `/c/{shareToken}/${name}.jpg`,
+        summary,
+        request: { params: cardParams },
+        responses: { 200: { description: 'The JPEG', content: JPEG }, ...ERRORS },
+      },
+      async c => {
+        const card = await readCard(storage.db, c.req.valid('param').shareToken);
+        const bytes = await renderings[name](card);
+        return c.body(bytes, 200, { ...NO_STORE, 'Content-Type': 'image/jpeg' });
+      }
+    );
+  }
+
+  routes.get(`/${ICON_FILE}`, async c =>
+    c.body(await readFile(assetPath(ICON_FILE)), 200, {
+      'Content-Type': 'image/png',
+      'Cache-Control': 'public, max-age=86400',
+    })
+  );
+
+  return routes;
+}

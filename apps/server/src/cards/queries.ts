@@ -1,0 +1,48 @@
+import { DELETED_MESSAGE, SHARE_TOKEN } from '@aside/contract';
+import { ApiError } from '../http/api-error';
+import { expireMedia } from '../media/media';
+import { undeletedRequests } from '../requests/queries';
+import type { CardRow, Db, RequestRow } from '../storage/schema';
+
+/** All that a card may show of its request. The prompt, photo and owner are left out on purpose. */
+const SHOWN = ['model', 'modelLabel', 'demo', 'text', 'sources', 'finishedAt'] as const;
+
+export type SharedCard = CardRow & Pick<RequestRow, (typeof SHOWN)[number]>;
+
+export function cardDeleted(): ApiError {
+  return new ApiError('deleted', DELETED_MESSAGE);
+}
+
+export async function findCard(db: Db, shareToken: string): Promise<SharedCard | undefined> {
+  if (!SHARE_TOKEN.test(shareToken)) return undefined;
+  return undeletedRequests(db)
+    .innerJoin('cards', 'cards.requestId', 'requests.id')
+    .where('cards.shareToken', '=', shareToken)
+    .selectAll('cards')
+    .select(SHOWN)
+    .executeTakeFirst();
+}
+
+/** A token that never existed reads as deleted too. */
+export async function readCard(db: Db, shareToken: string): Promise<SharedCard> {
+  const card = await findCard(db, shareToken);
+  if (!card) throw cardDeleted();
+  return card;
+}
+
+/** Asked on every view of a page, so it is compiled once: that costs more than running it. */
+export function prepareIsShared(db: Db): (shareToken: string) => Promise<boolean> {
+  const query = undeletedRequests(db)
+    .innerJoin('cards', 'cards.requestId', 'requests.id')
+    .where('cards.shareToken', '=', '')
+    .select('requests.seq')
+    .compile();
+  return async shareToken =>
+    (await db.executeQuery({ ...query, parameters: [shareToken] })).rows.length > 0;
+}
+
+/** A captioned image stays with its request, where only the owner can use it. */
+export async function removeCard(trx: Db, { id, thumbnailKey }: CardRow): Promise<void> {
+  await trx.deleteFrom('cards').where('id', '=', id).execute();
+  if (thumbnailKey) await expireMedia(trx, 'key', [thumbnailKey]);
+}

@@ -1,0 +1,76 @@
+import { cardSchema, newCardSchema, openedCardSchema } from '@aside/contract/schemas';
+import { ApiError } from '../http/api-error';
+import { createRoutes, ERRORS, json, jsonBody, NO_CONTENT, type Routes } from '../http/routes';
+import { findRequest } from '../requests/queries';
+import type { Services } from '../services';
+import { signedIn } from '../sessions/signed-in';
+import { lockUser } from '../sessions/users';
+import { appLinkRoutes } from './app-links';
+import { createCard } from './create';
+import { describeCard, describeOpenedCard } from './describe';
+import { cardParams, NO_STORE, publicRoutes } from './public-routes';
+import { findCard, readCard, removeCard } from './queries';
+import { createRenderings } from './renderings';
+
+export function cardRoutes(services: Services): Routes {
+  const { storage } = services;
+  const renderings = createRenderings(services);
+  const routes = createRoutes();
+
+  routes.openapi(
+    {
+      method: 'post',
+      path: '/cards',
+      summary: "Make a response's card",
+      ...signedIn(services),
+      request: { body: jsonBody(newCardSchema) },
+      responses: { 201: json(cardSchema, 'The same card for the same input'), ...ERRORS },
+    },
+    async c => {
+      const card = await createCard(services, c.get('user').id, c.req.valid('json'));
+      // The picture is ready before the link leaves, as some chats remember a preview that failed.
+      await renderings.picture(card);
+      return c.json(describeCard(c.get('origin'), card), 201);
+    }
+  );
+
+  routes.openapi(
+    {
+      method: 'get',
+      path: '/cards/{shareToken}',
+      summary: 'Open a card',
+      request: { params: cardParams },
+      responses: { 200: json(openedCardSchema, 'The card and its response'), ...ERRORS },
+    },
+    async c => {
+      const card = await readCard(storage.db, c.req.valid('param').shareToken);
+      return c.json(describeOpenedCard(c.get('origin'), card), 200, NO_STORE);
+    }
+  );
+
+  routes.openapi(
+    {
+      method: 'delete',
+      path: '/cards/{shareToken}',
+      summary: 'Stop sharing a card, and keep its request',
+      ...signedIn(services),
+      request: { params: cardParams },
+      responses: NO_CONTENT,
+    },
+    async c => {
+      await storage.write(async trx => {
+        const user = await lockUser(trx, c.get('user').id);
+        const card = await findCard(trx, c.req.valid('param').shareToken);
+        if (!card || !(await findRequest(trx, user.id, card.requestId))) {
+          throw new ApiError('not_found', 'This card does not exist.');
+        }
+        await removeCard(trx, card);
+      });
+      return c.body(null, 204);
+    }
+  );
+
+  routes.route('/', publicRoutes(services, renderings));
+  routes.route('/', appLinkRoutes(services.settings));
+  return routes;
+}
