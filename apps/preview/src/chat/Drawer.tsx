@@ -27,7 +27,7 @@ export function Drawer({ person, presentation }: DrawerProps): ReactElement {
           aria-label={`Close ${APP_NAME}`}
           onClick={() => dispatch({ type: 'drawerClosed' })}
         >
-          <Glyph name="close" />
+          <Glyph name="chevronDown" />
         </button>
       </div>
       <Frame name="extension" title={`${APP_NAME} extension`} person={person} />

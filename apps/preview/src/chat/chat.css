@@ -1,9 +1,10 @@
 .conversation {
   /* A compact extension takes the keyboard's place. */
-  --compact: min(300px, 55%);
+  --compact: min(310px, 55%);
 
   position: absolute;
   inset: 0;
+  background: light-dark(var(--surface), #0b0b17);
 }
 
 .chat {
@@ -11,13 +12,14 @@
   inset: 0;
   display: flex;
   flex-direction: column;
+  padding-block: var(--safe);
   transition:
     bottom var(--ease),
     opacity var(--ease);
 }
 
 .chat:has(+ .drawer) {
-  bottom: var(--compact);
+  bottom: calc(var(--compact) - var(--safe));
 }
 
 .chat:has(+ .expanded) {
@@ -86,7 +88,6 @@
   align-items: end;
   border-radius: 22px;
   outline: 1px solid var(--border);
-  background: var(--surface);
 }
 
 .field:has(textarea:focus) {
@@ -123,6 +124,7 @@
   display: flex;
   flex-direction: column;
   height: var(--compact);
+  padding-bottom: var(--safe);
   border-radius: 20px 20px 0 0;
   box-shadow: 0 -1px var(--border);
   background: var(--background);
@@ -131,7 +133,10 @@
 }
 
 .drawer.expanded {
-  height: calc(100% - 8px);
+  height: calc(100% - 8px - var(--safe));
+  box-shadow:
+    0 -1px var(--border),
+    0 0 0 40px var(--scrim);
 }
 
 /* The buttons keep their 44 px by reaching up past the drawer's edge. */
@@ -139,7 +144,7 @@
   display: grid;
   grid-template-columns: 44px 1fr 44px;
   height: 36px;
-  padding: 0 4px;
+  padding: 0 8px;
 }
 
 .handle button {

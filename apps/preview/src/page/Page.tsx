@@ -5,6 +5,7 @@ import { Phone } from '../phone/Phone';
 import { useSheet } from '../phone/sheets';
 import { dispatch, useScreen } from '../phone/use-screen';
 import { VIEW_IDS, VIEWS } from '../phone/views';
+import { DemoNote } from './DemoNote';
 import { Glyph } from './Glyph';
 import mark from './mark.svg';
 import { startOver } from './start-over';
@@ -28,6 +29,7 @@ export function Page(): ReactElement {
         <button className="restart" onClick={startOver}>
           <Glyph name="regenerate" /> <span>Start over</span>
         </button>
+        <DemoNote />
       </header>
       <Phone />
     </div>

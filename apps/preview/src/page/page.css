@@ -5,6 +5,10 @@
   margin: 0;
 }
 
+:root {
+  color-scheme: light dark;
+}
+
 body {
   background: light-dark(#eef3f4, #10101f);
   color: var(--text);
@@ -174,6 +178,17 @@ a:active {
   .restart {
     padding: 0 16px;
   }
+
+  .demo {
+    padding: 16px 16px 0;
+    border-top: 1px solid var(--border);
+    color: var(--muted);
+    font-size: 0.8125rem;
+  }
+
+  .demo code {
+    font-size: inherit;
+  }
 }
 
 /* In a phone's browser the conversation is the page, under one strip of views. */
@@ -189,6 +204,7 @@ a:active {
   }
 
   .intro,
+  .demo,
   .views :is(legend, small),
   .restart span {
     position: absolute;

@@ -1,8 +1,16 @@
-import { useId, type ReactElement } from 'react';
+import { useEffect, useId, useRef, useState, type ReactElement } from 'react';
 import type { OpenSheet } from './sheets';
 
 export function SystemSheet({ sheet, choose }: OpenSheet): ReactElement {
   const id = useId();
+  const dialog = useRef<HTMLDivElement>(null);
+  const [opener] = useState(document.activeElement as HTMLElement | null);
+
+  useEffect(() => {
+    dialog.current?.focus({ preventScroll: true });
+    return () => opener?.focus();
+  }, [opener]);
+
   function dismiss(): void {
     const last = sheet.choices.at(-1);
     if (last) choose(last[0]);
@@ -14,7 +22,7 @@ export function SystemSheet({ sheet, choose }: OpenSheet): ReactElement {
       onClick={event => event.target === event.currentTarget && dismiss()}
       onKeyDown={event => event.key === 'Escape' && dismiss()}
     >
-      <div className="sheet" role="dialog" aria-labelledby={id} tabIndex={-1} ref={takeFocus}>
+      <div className="sheet" role="dialog" aria-labelledby={id} tabIndex={-1} ref={dialog}>
         <h2 id={id}>{sheet.title}</h2>
         <p>{sheet.message}</p>
         {sheet.choices.map(([choice, label]) => (
@@ -25,8 +33,4 @@ export function SystemSheet({ sheet, choose }: OpenSheet): ReactElement {
       </div>
     </div>
   );
-}
-
-function takeFocus(element: HTMLElement | null): void {
-  element?.focus({ preventScroll: true });
 }

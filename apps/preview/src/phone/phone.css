@@ -1,6 +1,8 @@
 .phone {
   --ease: 280ms cubic-bezier(0.32, 0.72, 0, 1);
   --scrim: rgb(0 0 0 / 0.35);
+  /* Keeps content clear of the rounded corners. */
+  --safe: 0px;
 
   position: relative;
   display: flex;
@@ -13,11 +15,12 @@
 
 @media (width >= 800px) {
   .phone {
+    --safe: 10px;
+
     flex: none;
     box-sizing: content-box;
     width: 390px;
-    height: min(780px, 100% - 36px);
-    padding: 8px 0 12px;
+    height: min(800px, 100% - 16px);
     border: 8px solid light-dark(#11181c, #2d3250);
     border-radius: 44px;
   }
@@ -41,6 +44,7 @@
   z-index: 2;
   display: flex;
   flex-direction: column;
+  padding-block: var(--safe);
   background: var(--background);
   animation: slide-in var(--ease);
 }
@@ -59,9 +63,7 @@
   display: flex;
   align-items: center;
   justify-content: space-between;
-  margin: 4px 12px;
-  padding-left: 16px;
-  border-radius: 22px;
+  padding: var(--safe) 0 0 16px;
   background: var(--warningFill);
   color: var(--warning);
   font-size: 0.875rem;

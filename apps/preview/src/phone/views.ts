@@ -22,7 +22,7 @@ export const VIEWS = {
     hasApp: true,
     peer: 'You',
     label: 'Friend with app',
-    description: 'Opens the card and follows up, on their own quota.',
+    description: 'Opens the card and asks a follow-up.',
   },
   guest: {
     person: 'friend',

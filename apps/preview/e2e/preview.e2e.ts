@@ -1,0 +1,222 @@
+import type { TestServer } from '@aside/server/testing';
+import { describe, expect } from 'vitest';
+import { button, eventually, test, violations, type PreviewPage } from './harness';
+
+const ANSWER = 'Is "5 < 7" & why? Because seven is <b>larger</b>.';
+const SMALL_PHONE = { viewport: { width: 320, height: 568 }, isMobile: true, hasTouch: true };
+
+function scriptAnswer(server: TestServer) {
+  server.providers.script({
+    text: `${ANSWER}[1]`,
+    sources: [{ url: 'https://example.com/numbers', title: 'Numbers' }],
+  });
+}
+
+async function sends(server: TestServer) {
+  const events = server.services.storage.db.selectFrom('usageEvents');
+  return events.select('model').where('type', '=', 'send').execute();
+}
+
+function messageField({ page }: PreviewPage) {
+  return page.getByRole('textbox', { name: 'Message' });
+}
+
+async function pictureWidth({ thread }: PreviewPage) {
+  return thread.locator('img').evaluate(image => image.naturalWidth);
+}
+
+describe('the conversation', () => {
+  test('both sides can write, and the thread and an unsent message survive a reload', async ({
+    preview,
+  }) => {
+    const { page, thread } = preview;
+    const field = messageField(preview);
+    await field.fill('  \n ');
+    expect(await button(page, 'Send message').isDisabled()).toBe(true);
+    await field.fill('<i>Which is larger?</i>');
+    await field.press('Enter');
+    await preview.viewAs('friend');
+    await field.fill('No idea');
+    await field.press('Enter');
+    await field.fill('Unsent');
+
+    await page.reload();
+    expect(await field.inputValue()).toBe('Unsent');
+    expect(await thread.getByRole('listitem').allTextContents()).toEqual([
+      'Received<i>Which is larger?</i>',
+      'SentNo idea',
+    ]);
+  });
+
+  test('a staged card waits for Send, and only a real send is recorded', async ({
+    server,
+    preview,
+  }) => {
+    const { page, extension } = preview;
+    await preview.ask('Which is larger?');
+    await preview.stage();
+    await button(page, 'Remove the card').click();
+    expect(await button(page, 'Send message').isDisabled()).toBe(true);
+
+    await button(extension, 'Show answer').click();
+    await preview.stage();
+    await preview.closeExtension();
+    expect(await preview.bubbles.count()).toBe(0);
+    expect(await sends(server)).toEqual([]);
+
+    await button(page, 'Send message').click();
+    await preview.bubbles.waitFor();
+    await preview.openExtension();
+    await eventually(() => sends(server)).toEqual([{ model: 'text_b' }]);
+  });
+
+  test('a delivered bubble keeps its words and picture after the card is deleted', async ({
+    server,
+    preview,
+  }) => {
+    scriptAnswer(server);
+    await preview.ask('Which is larger?');
+    await preview.send();
+    await preview.api('DELETE', '/history');
+
+    await preview.page.reload();
+    await preview.bubbles.getByText(ANSWER).waitFor();
+    await eventually(() => pictureWidth(preview)).toBeGreaterThan(0);
+    await preview.bubbles.click();
+    await preview.extension.getByText('This response was deleted').waitFor();
+  });
+
+  test('an image sent as a photo is only a picture', async ({ preview }) => {
+    await preview.chooseModel('GPT Image');
+    await preview.ask('a cat surfing');
+    await preview.send('photo');
+    await eventually(() => pictureWidth(preview)).toBeGreaterThan(0);
+    expect(await preview.bubbles.count()).toBe(0);
+  });
+
+  test('sending works when the page was opened as localhost', async ({ server, visit }) => {
+    const preview = await visit(server.url.replace('127.0.0.1', 'localhost'));
+    await preview.chooseModel('GPT Image');
+    await preview.extension.getByRole('textbox', { name: 'Caption' }).fill('Monday mood');
+    await preview.ask('a cat surfing');
+    await preview.send('link');
+    await eventually(() => pictureWidth(preview)).toBeGreaterThan(0);
+  });
+
+  test('Start over asks first, then forgets the thread and the user', async ({ preview }) => {
+    const { page } = preview;
+    const before = await preview.session();
+    await messageField(preview).fill('Hello');
+    await messageField(preview).press('Enter');
+    await button(page, 'Start over').click();
+    await page.keyboard.press('Escape');
+    await preview.thread.getByText('Hello').waitFor();
+
+    await button(page, 'Start over').click();
+    await button(page.getByRole('dialog'), 'Start over').click();
+    await page.getByText('No messages yet').waitFor();
+    expect((await preview.session()).userId).not.toBe(before.userId);
+  });
+});
+
+describe('the recipient', () => {
+  test('with the app is another user, whose card opens in the extension and link in the app', async ({
+    server,
+    preview,
+  }) => {
+    const { extension, app, bubbles } = preview;
+    for (const way of ['card', 'link'] as const) {
+      scriptAnswer(server);
+      await preview.ask('Which is larger?');
+      await preview.send(way);
+    }
+    const sender = await preview.me();
+
+    await preview.viewAs('friend');
+    await bubbles.first().click();
+    await extension.getByText(ANSWER).waitFor();
+    await button(extension, 'Ask follow-up').click();
+    await preview.ask('By how much?');
+    await extension.getByText('49 left today').waitFor();
+    expect((await preview.me()).id).not.toBe(sender.id);
+
+    await preview.closeExtension();
+    await bubbles.last().click();
+    await app.getByText(ANSWER).waitFor();
+    await preview.viewAs('you');
+    await extension.getByText('48 left today').waitFor();
+  });
+
+  test('without the app sees the page’s own Open Graph tags, and lands on that page', async ({
+    server,
+    preview,
+  }) => {
+    const { page, bubbles } = preview;
+    scriptAnswer(server);
+    await preview.ask('Which is larger?');
+    await preview.send('link');
+    await preview.viewAs('guest');
+    expect(await button(page, /Aside/).count()).toBe(0);
+
+    const [tab] = await Promise.all([page.context().waitForEvent('page'), bubbles.click()]);
+    await tab
+      .getByRole('link', { name: /Numbers/ })
+      .first()
+      .waitFor();
+    const tag = (name: string) =>
+      tab.locator(`meta[property="og:${name}"]`).getAttribute('content');
+    expect(await tag('title')).toBe(ANSWER);
+    await bubbles.getByText(ANSWER).waitFor();
+    await bubbles.getByText((await tag('description'))!).waitFor();
+    await eventually(() => pictureWidth(preview)).toBe(Number(await tag('image:width')));
+  });
+
+  test('in a second tab sees a message arrive', async ({ server, preview }) => {
+    const tab = await preview.page.context().newPage();
+    await tab.goto(`${server.url}/#guest`);
+    await messageField(preview).fill('Hello');
+    await messageField(preview).press('Enter');
+    expect(await tab.getByRole('listitem').textContent()).toBe('ReceivedHello');
+  });
+});
+
+describe('the page', () => {
+  test('says where a key goes only while answers are a demo', async ({ serve, visit }) => {
+    const demo = await visit((await serve({ demo: true })).url);
+    await demo.page.getByText('ASIDE_OPENAI_KEY').waitFor();
+
+    const keyed = await visit((await serve()).url);
+    await keyed.extension.getByText('50 left today').waitFor();
+    expect(await keyed.page.getByText('ASIDE_OPENAI_KEY').isVisible()).toBe(false);
+  });
+
+  test.for([
+    ['a desktop, light', { colorScheme: 'light' }],
+    ['a small phone, dark', { colorScheme: 'dark', ...SMALL_PHONE }],
+  ] as const)(
+    'fits and has no axe-core violations on %s',
+    async ([, options], { server, visit }) => {
+      const preview = await visit(server.url, options);
+      const { page } = preview;
+      async function check() {
+        expect(await violations(page)).toEqual([]);
+        const { width, height } = page.viewportSize()!;
+        const size = await page
+          .locator('html')
+          .evaluate(root => [root.scrollWidth, root.scrollHeight]);
+        expect(size).toEqual([width, height]);
+      }
+
+      await preview.extension.getByText('50 left today').waitFor();
+      await check();
+      await preview.ask('Which is larger?');
+      await preview.stage();
+      await check();
+      await button(page, 'Send message').click();
+      await preview.viewAs('guest');
+      await check();
+      await button(page, 'Start over').click();
+      await check();
+    }
+  );
+});
