@@ -25,14 +25,15 @@ async function reportedRequest(
   return (await readRequest(trx, reporterId, requestId)).id;
 }
 
-/** Anyone may report a card. A response that has none can be reported only by its owner. */
+/** Gives the report's id. Anyone may report a card, but only its owner a request. */
 export async function fileReport(
   services: Services,
   c: Context<HttpEnv>,
   report: NewReport
-): Promise<void> {
+): Promise<string> {
   const { storage, settings, clock, sign } = services;
   const reporterId = (await callerOf(c, services))?.id ?? null;
+  const id = uuid();
   const createdAt = clock.now();
   const allowance = {
     key: `reports ${reporterId ? sign(reporterId) : clientKey(services, c.env.incoming)}`,
@@ -47,7 +48,8 @@ export async function fileReport(
     const { shareToken = null, reason } = report;
     await trx
       .insertInto('reports')
-      .values({ id: uuid(), requestId, shareToken, reporterId, reason, createdAt })
+      .values({ id, requestId, shareToken, reporterId, reason, createdAt })
       .execute();
   });
+  return id;
 }

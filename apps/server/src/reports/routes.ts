@@ -17,13 +17,12 @@ export function reportRoutes(services: Services): Routes {
       method: 'post',
       path: '/reports',
       summary: "Report a card, or with a session one's own response",
-      security: [{}, { session: [] }],
+      description: 'A session is optional with a shareToken.',
       request: { body: jsonBody(newReportSchema) },
-      responses: { 201: json(z.object({}), 'Filed'), ...ERRORS },
+      responses: { 201: json(z.object({ id: z.string() }), 'The report'), ...ERRORS },
     },
     async c => {
-      await fileReport(services, c, c.req.valid('json'));
-      return c.json({}, 201);
+      return c.json({ id: await fileReport(services, c, c.req.valid('json')) }, 201);
     }
   );
 
