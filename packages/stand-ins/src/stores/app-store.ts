@@ -16,8 +16,6 @@ export interface AppStoreStandIn extends Loopback {
   /** What points a server in local mode at it. */
   settings: Record<string, string>;
   subscribe(purchase?: ApplePurchase): AppleSubscription;
-  /** Signs any payload as the App Store, dated now unless it has a `signedDate`. */
-  sign(payload: object): Promise<string>;
 }
 
 /** Stands in for the App Store Server API and its sandbox. It is not Apple and sells nothing. */
@@ -78,7 +76,6 @@ export async function startAppStore(
       ASIDE_APPLE_SANDBOX_URL: `${loopback.url}/Sandbox`,
       ASIDE_APPLE_ROOT_SHA256: rootSha256,
     },
-    sign,
     subscribe(purchase = {}) {
       const subscription = createAppleSubscription(purchase, sign, now);
       subscriptions.set(subscription.id, subscription);

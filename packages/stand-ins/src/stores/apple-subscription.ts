@@ -26,10 +26,10 @@ export interface AppleSubscription {
   receipt(fields?: object): Promise<string>;
   /** Its entry in the Server API's answer. */
   status(): Promise<object>;
-  notification(type: string, subtype?: string, data?: object): Promise<AppleNotification>;
+  paidUntil(): number;
+  notification(type?: string, subtype?: string, data?: object): Promise<AppleNotification>;
   renew(): Promise<AppleNotification>;
   resubscribe(accountToken?: string): Promise<AppleNotification>;
-  extend(ms: number): Promise<AppleNotification>;
   setAutoRenew(isOn: boolean): Promise<AppleNotification>;
   failToRenew(): Promise<AppleNotification>;
   endGrace(): Promise<AppleNotification>;
@@ -79,7 +79,7 @@ export function createAppleSubscription(
   }
 
   async function notify(
-    notificationType: string,
+    notificationType = 'SUBSCRIBED',
     subtype?: string,
     fields?: object
   ): Promise<AppleNotification> {
@@ -95,6 +95,7 @@ export function createAppleSubscription(
     environment,
     receipt: fields => signTransaction(latest, fields),
     status: async () => ({ originalTransactionId: id, ...(await signState(latest)) }),
+    paidUntil: () => latest.expiresDate,
     notification: notify,
     renew() {
       const isRecovery = status !== STATUS.active;
@@ -105,10 +106,6 @@ export function createAppleSubscription(
     resubscribe(buyer) {
       latest = startPeriod(now(), buyer);
       return notify('SUBSCRIBED', 'RESUBSCRIBE');
-    },
-    extend(ms) {
-      latest.expiresDate += ms;
-      return notify('RENEWAL_EXTENDED');
     },
     setAutoRenew(isOn) {
       autoRenewStatus = Number(isOn);

@@ -20,6 +20,7 @@ export interface GoogleSubscription {
   isAcknowledged: boolean;
   /** As `subscriptionsv2` gives it, or null once Google has forgotten it. */
   resource(): object | null;
+  paidUntil(): number;
   notification(type?: number): object;
   pay(): object;
   renew(): object;
@@ -98,6 +99,7 @@ export function createGoogleSubscription(
         lineItems: [lineItem()],
       };
     },
+    paidUntil: () => paidUntil,
     notification,
     pay: () => charge(now(), 4),
     renew: () => (['ON_HOLD', 'PAUSED'].includes(state) ? charge(now(), 1) : charge(paidUntil, 2)),
