@@ -8,9 +8,8 @@ import { links } from './device/links';
 import { useHistorySync } from './history/use-history';
 import { followLink } from './navigation/follow-link';
 import { Navigation } from './navigation/Navigation';
-import { useInsets } from './navigation/use-insets';
 import { useCheckout } from './pro/use-checkout';
-import { UiRoot } from './ui';
+import { UiRoot, useInsets } from './ui';
 import { useSession } from './user';
 
 startCrashReports();

@@ -13,7 +13,7 @@ function SubscriptionWarning({ store }: { store: Store }): ReactElement {
         tone="warning"
         title="Cancel your subscription first"
         detail="Only you can cancel it with Apple. Until you do, Apple keeps billing you, even after the account is deleted."
-        action={{ label: 'Manage subscription', onPress: () => manageSubscription(store) }}
+        action={{ label: 'Manage', onPress: () => manageSubscription(store) }}
       />
     );
   }

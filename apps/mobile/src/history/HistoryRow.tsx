@@ -1,16 +1,25 @@
 import type { AskRequest } from '@aside/contract';
-import { toPlainText } from '@aside/contract/markdown';
+import { textDirection, toPlainText } from '@aside/contract/markdown';
 import { Image } from 'expo-image';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DemoLabel, formatMoment, ModelMark, SPACE, Text, Touchable, useTheme } from '../ui';
+import {
+  DemoLabel,
+  formatMoment,
+  ModelMark,
+  SPACE,
+  Text,
+  textRunning,
+  Touchable,
+  useTheme,
+} from '../ui';
 import { outcomeOf } from './outcome';
 import { SwipeToDelete } from './SwipeToDelete';
 import { deleteFromHistory } from './use-history';
 
 const PICTURE_SIZE = 48;
 /** More than a row's one line, and far less than a whole answer, which is slow to parse. */
-const GLIMPSE_UNITS = 400;
+const GLIMPSE_UNITS = 200;
 const SCREEN_READER_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
 function glimpseOf(request: AskRequest): string | null {
@@ -29,7 +38,7 @@ function Picture({ request }: { request: AskRequest }): ReactElement {
     <Image
       // The address is signed anew each time, so it cannot be the cache's key.
       source={{ uri, cacheKey: `thumbnail/${request.id}` }}
-      alt=""
+      accessibilityLabel=""
       style={[styles.picture, { backgroundColor: colors.fill }]}
     />
   );
@@ -53,31 +62,33 @@ export const HistoryRow = memo(function HistoryRow({
 
   return (
     <SwipeToDelete onDelete={remove}>
-      <View style={{ backgroundColor: colors.background }}>
-        <Touchable
-          label={[prompt, ...facts, ...(request.response ? [] : [glimpse])].join(', ')}
-          accessibilityActions={SCREEN_READER_ACTIONS}
-          onAccessibilityAction={event => event.nativeEvent.actionName === 'delete' && remove()}
-          onPress={() => onOpen(id)}
-          style={styles.row}
-        >
-          <Picture request={request} />
-          <View style={styles.words}>
-            <Text variant="label" numberOfLines={2}>
-              {prompt.replace(/\s+/g, ' ')}
-            </Text>
-            {glimpse && (
-              <Text variant="note" numberOfLines={1}>
-                {glimpse}
+      {isSwiped => (
+        <View style={{ backgroundColor: colors.background }}>
+          <Touchable
+            label={[prompt, glimpse, ...facts, demo && 'Demo'].filter(Boolean).join(', ')}
+            accessibilityActions={SCREEN_READER_ACTIONS}
+            onAccessibilityAction={event => event.nativeEvent.actionName === 'delete' && remove()}
+            onPress={() => isSwiped || onOpen(id)}
+            style={styles.row}
+          >
+            <Picture request={request} />
+            <View style={styles.words}>
+              <Text variant="label" numberOfLines={2} style={textRunning(textDirection(prompt))}>
+                {prompt.replace(/\s+/g, ' ')}
               </Text>
-            )}
-            <Text variant="note" color="muted">
-              {facts.join(' · ')}
-            </Text>
-          </View>
-          {demo && <DemoLabel />}
-        </Touchable>
-      </View>
+              {glimpse && (
+                <Text variant="note" numberOfLines={1} style={textRunning(textDirection(glimpse))}>
+                  {glimpse}
+                </Text>
+              )}
+              <Text variant="note" color="muted">
+                {facts.join(' · ')}
+              </Text>
+            </View>
+            {demo && <DemoLabel />}
+          </Touchable>
+        </View>
+      )}
     </SwipeToDelete>
   );
 });

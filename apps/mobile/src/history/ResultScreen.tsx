@@ -12,7 +12,7 @@ import { CopyButton } from '../result/CopyButton';
 import { Exchange } from '../result/Exchange';
 import { ModelLine, type ModelLineProps } from '../result/ModelLine';
 import { ResponseView } from '../result/ResponseView';
-import { Banner, ConfirmSheet, formatMoment, IconButton } from '../ui';
+import { Banner, ConfirmSheet, formatMoment, IconButton, SPACE } from '../ui';
 import { OfflineBanner, onReconnect } from '../user';
 import { outcomeOf } from './outcome';
 import { deleteFromHistory, useHistory } from './use-history';
@@ -53,11 +53,16 @@ function Answered({
       footer={
         <>
           <OfflineBanner />
-          <SendBar
-            request={request}
-            host={host}
-            prepareImage={async () => editor.current?.upload()}
-          />
+          <View style={styles.actions}>
+            <View style={styles.send}>
+              <SendBar
+                request={request}
+                host={host}
+                prepareImage={async () => editor.current?.upload()}
+              />
+            </View>
+            <CopyButton response={response} />
+          </View>
         </>
       }
     >
@@ -70,9 +75,6 @@ function Answered({
         }
       />
       <UsedLocation request={request} />
-      <View style={styles.extras}>
-        <ReportButton target={{ requestId: id }} />
-      </View>
     </Exchange>
   );
 }
@@ -110,13 +112,13 @@ export function ResultScreen({ route, navigation }: ScreenProps<'Result'>): Reac
   useEffect(() => {
     navigation.setOptions({
       headerRight: () => (
-        <View style={styles.extras}>
-          {response && <CopyButton response={response} />}
+        <View style={styles.tools}>
+          {response && <ReportButton target={{ requestId: id }} />}
           <IconButton icon="trash" label="Delete" onPress={() => setAsking(true)} />
         </View>
       ),
     });
-  }, [navigation, response]);
+  }, [navigation, response, id]);
 
   if (!request) return null;
   return (
@@ -135,4 +137,8 @@ export function ResultScreen({ route, navigation }: ScreenProps<'Result'>): Reac
   );
 }
 
-const styles = StyleSheet.create({ extras: { flexDirection: 'row', justifyContent: 'flex-end' } });
+const styles = StyleSheet.create({
+  tools: { flexDirection: 'row' },
+  actions: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACE.sm },
+  send: { flex: 1 },
+});

@@ -6,18 +6,19 @@ import { Icon, SPACE, Text, Touchable, useTheme } from '../ui';
 
 interface SwipeToDeleteProps {
   onDelete: () => void;
-  children: ReactNode;
+  /** In a browser the end of a drag is also a click, which a swiped row must ignore. */
+  children: (isSwiped: boolean) => ReactNode;
 }
 
 /** A swipe uncovers Delete and a tap confirms it, as a deleted request cannot be brought back. */
 export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactElement {
   const { colors } = useTheme();
-  const [isOpen, setOpen] = useState(false);
+  const [isSwiped, setSwiped] = useState(false);
   const action = (
     <Touchable
       label="Delete"
-      aria-hidden={!isOpen}
-      tabIndex={isOpen ? 0 : -1}
+      aria-hidden={!isSwiped}
+      tabIndex={isSwiped ? 0 : -1}
       onPress={onDelete}
       style={[styles.action, { backgroundColor: colors.danger }]}
     >
@@ -31,10 +32,10 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
     <Swipeable
       overshootRight={false}
       renderRightActions={() => action}
-      onSwipeableWillOpen={() => setOpen(true)}
-      onSwipeableWillClose={() => setOpen(false)}
+      onSwipeableOpenStartDrag={() => setSwiped(true)}
+      onSwipeableClose={() => setSwiped(false)}
     >
-      {children}
+      {children(isSwiped)}
     </Swipeable>
   );
 }

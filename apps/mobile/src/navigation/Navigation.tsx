@@ -1,27 +1,34 @@
-import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StatusBar, View } from 'react-native';
 import { shareHost } from '../device/chat-host';
 import { ResultScreen } from '../history/ResultScreen';
 import { UpgradeScreen } from '../pro/UpgradeScreen';
-import { useTheme } from '../ui';
+import { TYPE, useInsets, useTheme } from '../ui';
 import { AskScreen } from './AskScreen';
 import { CardScreen } from './CardScreen';
 import { navigator } from './follow-link';
 import type { Routes } from './routes';
 import { Tabs } from './Tabs';
-import { useInsets } from './use-insets';
 
 const Stack = createNativeStackNavigator<Routes>();
+
+const STRONG = { fontFamily: 'System', fontWeight: TYPE.heading.fontWeight };
+const FONTS: Theme['fonts'] = {
+  regular: { ...STRONG, fontWeight: TYPE.body.fontWeight },
+  medium: STRONG,
+  bold: STRONG,
+  heavy: STRONG,
+};
 
 function useNavigationTheme(): Theme {
   const { scheme, colors } = useTheme();
   return useMemo(() => {
-    const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
     const { accent, background, text, border, danger } = colors;
     return {
-      ...base,
+      dark: scheme === 'dark',
+      fonts: FONTS,
       colors: { primary: accent, background, card: background, text, border, notification: danger },
     };
   }, [scheme, colors]);

@@ -10,14 +10,18 @@ interface StackScreenProps {
 }
 
 export function StackScreen({ footer, children }: StackScreenProps): ReactElement {
-  const { colors } = useTheme();
+  // At large sizes a fixed footer would leave no room for the rest.
+  const { colors, isLargeText } = useTheme();
   return (
     <>
       <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
         <OfflineBanner />
         {children}
+        {isLargeText && footer}
       </ScrollView>
-      {footer && <View style={[styles.footer, { borderColor: colors.border }]}>{footer}</View>}
+      {footer && !isLargeText && (
+        <View style={[styles.footer, { borderColor: colors.border }]}>{footer}</View>
+      )}
     </>
   );
 }

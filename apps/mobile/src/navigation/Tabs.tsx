@@ -9,7 +9,8 @@ import { HistoryScreen } from '../history/HistoryScreen';
 import { Icon, useTheme, type IconName } from '../ui';
 import type { TabRoutes } from './routes';
 
-const BAR_HEIGHT = 56;
+const ICON_ROOM = 40;
+const LABEL_HEIGHT = 16;
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -21,15 +22,16 @@ function tab(label: string, icon: IconName): BottomTabNavigationOptions {
 }
 
 export function Tabs(): ReactElement {
-  const { colors } = useTheme();
+  const { colors, fontScale } = useTheme();
   const { bottom } = useSafeAreaInsets();
   return (
     <Tab.Navigator
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.muted,
-        tabBarLabelStyle: { fontSize: 12, lineHeight: 16 },
-        tabBarStyle: { height: BAR_HEIGHT + bottom, elevation: 0 },
+        tabBarLabelStyle: { fontSize: 12 * fontScale, lineHeight: LABEL_HEIGHT * fontScale },
+        tabBarAllowFontScaling: false,
+        tabBarStyle: { height: ICON_ROOM + LABEL_HEIGHT * fontScale + bottom, elevation: 0 },
       }}
     >
       <Tab.Screen name="History" component={HistoryScreen} options={tab('History', 'history')} />

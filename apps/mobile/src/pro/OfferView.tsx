@@ -1,16 +1,24 @@
-import { APP_NAME, LIMITS, type Offer } from '@aside/contract';
+import { APP_NAME, LIMITS, type Me, type Offer } from '@aside/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { billing } from '../device/billing';
 import { openLink } from '../result/open-link';
 import { StackScreen } from '../navigation/StackScreen';
-import { Banner, Button, Group, Icon, Row, SPACE, Text } from '../ui';
-import { useConnection } from '../user';
+import { Banner, Button, formatWait, Group, Icon, Row, SPACE, Text } from '../ui';
+import { useConnection, useUser } from '../user';
 import { canStart } from './checkout-state';
 import { CheckoutNotice } from './CheckoutNotice';
+import { PlanGroup } from './PlanGroup';
 import { ProHeading } from './ProHeading';
+import { standingOf } from './standing';
 import { STORE_NAMES } from './stores';
 import { useCheckout } from './use-checkout';
+
+function freePlanLine(me: Me | null): string {
+  const resetAt = me?.quota.remaining === 0 && me.quota.resetAt;
+  if (!resetAt) return `Free gives you ${LIMITS.freeRequests} requests a day.`;
+  return `Free requests return in ${formatWait(resetAt, Date.now())}.`;
+}
 
 function MainAction({ offer }: { offer: Offer }): ReactElement {
   const { state, buy, redeliver } = useCheckout();
@@ -30,6 +38,7 @@ function MainAction({ offer }: { offer: Offer }): ReactElement {
 /** Everything that both stores want in view before a payment: what, how much, how often, how to stop. */
 export function OfferView({ offer }: { offer: Offer }): ReactElement {
   const { state, restore } = useCheckout();
+  const me = useUser(user => user.me);
   const storeName = STORE_NAMES[billing.store];
 
   // Taking a payment that this server cannot verify would leave the payer without Pro.
@@ -51,8 +60,9 @@ export function OfferView({ offer }: { offer: Offer }): ReactElement {
       <ProHeading
         icon="infinity"
         title={`${APP_NAME} Pro`}
-        detail={`Free gives you ${LIMITS.freeRequests} requests a day. Pro has no daily limit.`}
+        detail={`${freePlanLine(me)}\nPro has no daily limit.`}
       />
+      {me && standingOf(me) && <PlanGroup me={me} />}
       <Group>
         {offer.benefits.map(benefit => (
           <Row

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { formatDate, formatWhen, Group, Icon, Row } from '../ui';
 import { standingOf, type Standing } from './standing';
 import { manageSubscription, STORE_NAMES } from './stores';
+import { useCheckout } from './use-checkout';
 
 function StandingRow({ standing }: { standing: Standing }): ReactElement {
   if (standing.type !== 'paymentProblem') {
@@ -17,6 +18,7 @@ function StandingRow({ standing }: { standing: Standing }): ReactElement {
 
 /** The plan, where its subscription stands, and the one thing to do about it. */
 export function PlanGroup({ me, onUpgrade }: { me: Me; onUpgrade?: () => void }): ReactElement {
+  const isPending = useCheckout(({ state }) => state.phase === 'pending');
   const standing = standingOf(me);
   const store = standing && me.subscription?.store;
   return (
@@ -34,8 +36,7 @@ export function PlanGroup({ me, onUpgrade }: { me: Me; onUpgrade?: () => void })
       {me.plan === 'free' && onUpgrade && (
         <Row
           title="Upgrade to Pro"
-          detail="No daily limit"
-          label="Upgrade to Pro"
+          detail={isPending ? 'Your purchase is waiting for approval' : 'No daily limit'}
           color="accent"
           onPress={onUpgrade}
         />

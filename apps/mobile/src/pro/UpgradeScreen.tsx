@@ -48,7 +48,7 @@ export function UpgradeScreen({ navigation }: ScreenProps<'Upgrade'>): ReactElem
       <ProHeading
         icon="check"
         title="You’re on Pro"
-        detail="No daily limit. Go back to your conversation and ask away."
+        detail="Ask as much as you like, in any chat."
       />
       <PlanGroup me={me} />
     </StackScreen>
