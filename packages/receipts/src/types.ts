@@ -15,7 +15,6 @@ export interface Snapshot extends SubscriptionKey {
   /** `pending` is not yet paid for, and `canceled` means that access has ended. */
   status: 'pending' | 'active' | 'past_due' | 'canceled';
   autoRenew: boolean;
-  /** With `asOf`, it orders snapshots: late news of an earlier period is not news. */
   periodStart: number;
   /** The end of what was paid for, without any grace. */
   periodEnd: number;
@@ -24,6 +23,8 @@ export interface Snapshot extends SubscriptionKey {
   /** The latest payment that went through. */
   paymentId: string | null;
   asOf: number;
+  /** The store was asked for the present state, as against a receipt or a notification. */
+  isReading?: boolean;
   /** The `accountToken` that the buyer's phone gave the store. */
   accountToken?: string;
   /** The `storeId` of a subscription whose place this one takes. */
@@ -52,7 +53,7 @@ export interface StoreClient {
   openProof(proof: string): Promise<Evidence>;
   /** Null for a genuine notification that concerns no subscription of ours. */
   openNotification(delivery: Delivery): Promise<Evidence | null>;
-  /** The present state. */
+  /** The present state, dated from before the call so that a slow answer cannot pass for new. */
   read(key: SubscriptionKey): Promise<Snapshot>;
   acknowledge?(key: SubscriptionKey): Promise<void>;
   stopRenewal?(key: SubscriptionKey): Promise<void>;

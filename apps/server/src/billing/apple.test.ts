@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@aside/contract';
 import { mintAuthority, MONTH_MS } from '@aside/stand-ins/stores';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { startRig } from './test-rig';
 
 const { server, apple, newBuyer, appleSubscriber, post, notify, pass } = await startRig();
@@ -120,6 +120,16 @@ describe('an App Store subscription', () => {
     await subscription.refund();
     await pass(DAY_MS);
     expect(await buyer.plan()).toBe('free');
+  });
+
+  it('is read again soon if the API trails the notification of a new period', async () => {
+    const [buyer, subscription] = await appleSubscriber();
+    await pass(MONTH_MS);
+    await notify(subscription.expire());
+    vi.spyOn(subscription, 'status').mockResolvedValueOnce(await subscription.status());
+    await notify(subscription.resubscribe());
+    await pass(MINUTE_MS);
+    expect(await buyer.plan()).toBe('pro');
   });
 
   it('takes a type of notification that is new, and a test', async () => {

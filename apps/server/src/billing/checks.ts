@@ -51,7 +51,10 @@ export function createChecks({ storage, settings, clock, log }: Services, stores
     // Google refunds a purchase that nobody here owns, as long as it stays unacknowledged.
     if (seen.needsAcknowledging && isOwned) await client.acknowledge?.(row);
     if (row.mustStopRenewal && seen.autoRenew) await client.stopRenewal?.(row);
-    return { checkAt: nextCheckAt(row, now), failedChecks: 0, mustStopRenewal: 0 };
+    // The store's API may trail the notification or receipt that told us of a new period.
+    const isBehind = seen.periodStart < leased.periodStart;
+    const checkAt = isBehind ? now + MINUTE_MS : nextCheckAt(row, now);
+    return { checkAt, failedChecks: 0, mustStopRenewal: 0 };
   }
 
   async function check(id: string): Promise<void> {

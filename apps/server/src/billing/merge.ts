@@ -1,8 +1,8 @@
-import type { Snapshot } from '@aside/receipts';
+import { GRACE_MS, type Snapshot } from '@aside/receipts/types';
 import type { SubscriptionRow } from './tables';
 
 /** The columns that hold the store's word. */
-export type State = Pick<
+type State = Pick<
   SubscriptionRow,
   'status' | 'autoRenew' | 'periodStart' | 'periodEnd' | 'paymentId' | 'asOf'
 >;
@@ -20,24 +20,26 @@ export function unheardState(now: number): State {
 }
 
 /**
- * The merge rule, for every store: the latest word on the latest period wins. That is a maximum,
- * so neither the order in which snapshots arrive nor their repetition can change the result.
+ * A reading is the whole truth at its time. A signed event speaks only of its own period, so it is
+ * ranked by that first: a refund of last year's payment is new, and is no news of this month.
  */
-export function merge<Held extends State>(held: Held, seen: Snapshot): Held {
-  const lead = seen.periodStart - held.periodStart || seen.asOf - held.asOf;
-  if (lead < 0) return held;
+function isStale(seen: Snapshot, held: State): boolean {
+  const periodLead = seen.isReading ? 0 : seen.periodStart - held.periodStart;
+  return (periodLead || seen.asOf - held.asOf) < 0;
+}
 
-  const { status, periodStart, paymentId, asOf } = seen;
+/** An estimate gives way to the end that we saw for the same payment, if that is still possible. */
+function paidEnd(seen: Snapshot, held: State): number {
   const isSamePayment =
-    held.status !== 'pending' && (paymentId ?? held.paymentId) === held.paymentId;
-  const periodEnd = seen.isEndEstimated && isSamePayment ? held.periodEnd : seen.periodEnd;
-  return {
-    ...held,
-    status,
-    autoRenew: Number(seen.autoRenew),
-    periodStart,
-    periodEnd,
-    paymentId,
-    asOf,
-  };
+    held.status !== 'pending' && (seen.paymentId ?? held.paymentId) === held.paymentId;
+  const isKnown = isSamePayment && held.periodEnd <= seen.periodEnd + GRACE_MS;
+  return seen.isEndEstimated && isKnown ? held.periodEnd : seen.periodEnd;
+}
+
+/** The merge rule, for every store. The newest word wins, whenever and however often it arrives. */
+export function merge<Held extends State>(held: Held, seen: Snapshot): Held {
+  if (isStale(seen, held)) return held;
+  const { status, periodStart, paymentId, asOf } = seen;
+  const [autoRenew, periodEnd] = [Number(seen.autoRenew), paidEnd(seen, held)];
+  return { ...held, status, autoRenew, periodStart, periodEnd, paymentId, asOf };
 }

@@ -39,7 +39,7 @@ const UNKNOWN = 'The App Store does not know it. If you have just paid, try Rest
 const UNREADABLE = 'It is not in the form that the App Store sends.';
 
 const deliverySchema = z.object({ signedPayload: z.string() });
-const unknownTransactionSchema = z.object({ errorCode: z.literal(4040010) });
+const unknownTransactionSchema = z.object({ errorCode: z.literal([4040005, 4040010]) });
 
 export function createAppStore(options: AppStoreOptions): StoreClient {
   const { productId, bundleId, now } = options;
@@ -110,6 +110,7 @@ export function createAppStore(options: AppStoreOptions): StoreClient {
       // release. https://github.com/apple/app-store-server-library-node/issues/37
       const url = `${urls[environment]}/inApps/v1/subscriptions/${encodeURIComponent(storeId)}`;
       const headers = { authorization: `Bearer ${await apiToken()}` };
+      const askedAt = now();
       const reply = await call('The App Store', url, { headers });
       if (unknownTransactionSchema.safeParse(reply.body).success) throw new InvalidReceipt(UNKNOWN);
       const state = readReply(reply, statusesSchema)
@@ -119,7 +120,7 @@ export function createAppStore(options: AppStoreOptions): StoreClient {
       if (snapshot?.storeId !== storeId || snapshot.environment !== environment) {
         throw new InvalidReceipt(UNKNOWN);
       }
-      return snapshot;
+      return { ...snapshot, asOf: Math.max(snapshot.asOf, askedAt), isReading: true };
     },
   };
 }

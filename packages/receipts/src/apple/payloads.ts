@@ -29,7 +29,6 @@ export const transactionSchema = purchaseSchema.extend({
 export const renewalSchema = z.object({
   autoRenewStatus: z.number().nullish(),
   isInBillingRetryPeriod: z.boolean().nullish(),
-  signedDate: dateField,
 });
 
 const stateSchema = z.object({
@@ -101,7 +100,7 @@ export function toSnapshot(
     periodStart: transaction.purchaseDate,
     periodEnd: Math.min(transaction.expiresDate, transaction.revocationDate ?? Infinity),
     paymentId: transaction.transactionId,
-    asOf: Math.max(transaction.signedDate, renewal?.signedDate ?? 0),
+    asOf: transaction.signedDate,
     accountToken: transaction.appAccountToken?.toLowerCase(),
   };
 }

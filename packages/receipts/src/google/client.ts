@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { call, expectSuccess, readReply, type Reply } from '../http';
 import { parseOrRefuse } from '../parse';
 import { InvalidReceipt, type StoreClient, type SubscriptionKey } from '../types';
@@ -25,9 +24,6 @@ export interface GooglePlayOptions {
 
 const UNKNOWN = 'Google Play does not know it.';
 const ONE_TIME_PRODUCT = 2;
-
-/** A bare 404 may come from a proxy on the way, and says nothing of the purchase. */
-const refusalSchema = z.object({ error: z.object({ code: z.literal([400, 404]) }) });
 
 export function createGooglePlay(options: GooglePlayOptions): StoreClient {
   const { productId, packageName, now, url } = options;
@@ -74,12 +70,11 @@ export function createGooglePlay(options: GooglePlayOptions): StoreClient {
     },
 
     async read(key) {
-      // Taken before the call, so that a slow answer cannot pass for newer than a quick one.
       const asOf = now();
       const reply = await callPlay(`subscriptionsv2/${tokenPath(key)}`);
       // Google forgets a token 60 days after it expires.
       if (reply.status === 410) return endedSnapshot(key, asOf);
-      if (refusalSchema.safeParse(reply.body).success) throw new InvalidReceipt(UNKNOWN);
+      if (reply.status === 400 || reply.status === 404) throw new InvalidReceipt(UNKNOWN);
       return toSnapshot(key, readReply(reply, subscriptionSchema), productId, asOf);
     },
 

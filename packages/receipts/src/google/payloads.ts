@@ -62,17 +62,18 @@ export function keyOf(purchaseToken: string): SubscriptionKey {
   return { environment: 'production', storeId: purchaseToken };
 }
 
-/** Every snapshot is a live reading with no period start in it, so `asOf` alone orders them. */
 export function endedSnapshot(key: SubscriptionKey, asOf: number): Snapshot {
   return {
     ...keyOf(key.storeId),
     status: 'canceled',
     autoRenew: false,
+    // Google gives none, and needs none, as its state only ever comes from a reading.
     periodStart: 0,
     periodEnd: asOf,
     isEndEstimated: true,
     paymentId: null,
     asOf,
+    isReading: true,
   };
 }
 
