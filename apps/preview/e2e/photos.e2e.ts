@@ -51,7 +51,8 @@ const captionField = ({ extension }: PreviewPage) =>
   extension.getByRole('textbox', { name: 'Caption' });
 
 const captionTest = test.extend<{ result: PreviewPage }>({
-  async result({ server, preview }, use) {
+  async result({ server, visit }, use) {
+    const preview = await visit(server.url, { deviceScaleFactor: 3 });
     server.providers.script({ image: await plain(PICTURE.width, PICTURE.height).png().toBuffer() });
     await preview.chooseModel('GPT Image');
     await preview.ask('a cat surfing');

@@ -37,9 +37,10 @@ export function CaptionEditor(props: CaptionEditorProps): ReactElement {
   const load = useImageLoad(response.imageUrl);
   const words = captionWords(caption);
   const pixels = { width: response.imageWidth ?? 1, height: response.imageHeight ?? 1 };
+  // A fraction of a point would leave a white line along the capture's edge.
   const points = {
-    width: pixels.width / PixelRatio.get(),
-    height: pixels.height / PixelRatio.get(),
+    width: Math.ceil(pixels.width / PixelRatio.get()),
+    height: Math.ceil(pixels.height / PixelRatio.get()),
   };
   const { to, ...toggle } = TOGGLES[position];
 

@@ -1,3 +1,2 @@
 export { CaptionEditor, type CaptionEditorHandle } from './CaptionEditor';
 export { CaptionField } from './CaptionField';
-export { isCaptionTooLong } from './lettering';

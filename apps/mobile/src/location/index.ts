@@ -1,5 +1,5 @@
 export { LocationNote } from './LocationNote';
 export { LocationStatusRow } from './LocationStatusRow';
 export { LocationToggle } from './LocationToggle';
-export { locationForSubmit, switchOff, useLocation } from './use-location';
+export { locationForSubmit, switchOff } from './use-location';
 export { SendWarning, UsedLocation } from './UsedLocation';

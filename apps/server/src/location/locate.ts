@@ -38,7 +38,12 @@ function nearest(
   withinKm: number,
   country?: string
 ): Settlement | undefined {
-  const fits = (id: number): boolean => !country || areaOf(atlas, id).country === country;
+  // geokdbush compares distances only for points that pass, so with none near it would scan the
+  // whole world. Passing those out of range lets it stop at the first of them.
+  const fits = (id: number): boolean =>
+    !country ||
+    areaOf(atlas, id).country === country ||
+    distance(lng, lat, atlas.lngs[id] as number, atlas.lats[id] as number) > withinKm + 1;
   const [id] = around(tree, lng, lat, 1, withinKm, fits);
   return id === undefined ? undefined : settlementAt(atlas, id);
 }

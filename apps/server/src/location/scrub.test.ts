@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import type { Coordinates } from '@aside/contract';
+import type { Coordinates, Source } from '@aside/contract';
 import { scrubbingSink, scrubOutcome, withoutCoordinates } from './scrub';
 
 const PARIS = { lat: 48.857, lng: 2.352, accuracyM: 30 };
@@ -12,6 +12,9 @@ const source = (index: number, title: string, url: string) => ({
   url,
   domain: new URL(url).hostname,
 });
+
+const answer = (text: string, sources: Source[]) =>
+  ({ type: 'text', text, sources, tokensIn: 1, tokensOut: 2 }) as const;
 
 function stream(pieces: string[], coordinates: Coordinates) {
   const appended: string[] = [];
@@ -77,16 +80,10 @@ describe('an answer', () => {
   });
 
   it('keeps every source in its place, without the coordinates in its title or address', () => {
-    const outcome = {
-      type: 'text' as const,
-      text: 'Rain at 48.857, 2.352 [1]. Eat inside [2].',
-      sources: [
-        source(1, 'Forecast for 48.86N 2.35E', 'https://weather.example/at?lat=48.857&lon=2.352'),
-        source(2, 'Menu from €2.35', 'https://food.example/menu'),
-      ],
-      tokensIn: 1,
-      tokensOut: 2,
-    };
+    const outcome = answer('Rain at 48.857, 2.352 [1]. Eat inside [2].', [
+      source(1, 'Forecast for 48.86N 2.35E', 'https://weather.example/at?lat=48.857&lon=2.352'),
+      source(2, 'Menu from €2.35', 'https://food.example/menu'),
+    ]);
     expect(scrubOutcome(outcome, PARIS)).toEqual({
       ...outcome,
       text: 'Rain at […] [1]. Eat inside [2].',
@@ -95,17 +92,11 @@ describe('an answer', () => {
   });
 
   it('lists a site once when two of its pages held them, and renumbers the markers', () => {
-    const outcome = {
-      type: 'text' as const,
-      text: 'Rain [1], then sun [2]. Eat inside [3], says `rows[3]`.',
-      sources: [
-        source(1, 'Today', 'https://weather.example/today/48.857,2.352'),
-        source(2, 'Tomorrow', 'https://weather.example/tomorrow/48.857,2.352'),
-        source(3, 'Menu', 'https://food.example/menu'),
-      ],
-      tokensIn: 1,
-      tokensOut: 2,
-    };
+    const outcome = answer('Rain [1], then sun [2]. Eat inside [3], says `rows[3]`.', [
+      source(1, 'Today', 'https://weather.example/today/48.857,2.352'),
+      source(2, 'Tomorrow', 'https://weather.example/tomorrow/48.857,2.352'),
+      source(3, 'Menu', 'https://food.example/menu'),
+    ]);
     expect(scrubOutcome(outcome, PARIS)).toMatchObject({
       text: 'Rain [1], then sun [1]. Eat inside [2], says `rows[3]`.',
       sources: [
@@ -125,6 +116,11 @@ describe('a draft', () => {
 
   it('holds back what may be the start of a coordinate', () => {
     expect(stream(['You are at 48.8'], PARIS).draft()).toBe('You are at ');
+  });
+
+  it('stops when a model does nothing but repeat the coordinates', () => {
+    const pieces = ['At ', ...Array(5000).fill('48.857, '), 'and so on. '.repeat(9)];
+    expect(stream(pieces, PARIS).draft()).toBe('At ');
   });
 
   it('forgets what it held when it is cleared', () => {

@@ -6,6 +6,8 @@ import { findFigures, LOOKBEHIND_UNITS, unfinishedFrom, type Figure } from './fi
 const OMISSION = '[…]';
 /** Room for "° north, and a longitude of" between the two halves of a pair. */
 const NEARBY_UNITS = 40;
+/** A model stuck on repeating them gets no more draft, as every word would rescan all that is held. */
+const MOST_HELD_UNITS = 1000;
 const SEPARATOR = /^[\s,;/|，、،]{0,4}$/;
 const WEB_ADDRESS = /(https?:\/\/[\w.-]+)(?:[^\s<>()[\]]*[^\s<>()[\].,;:!?*])/g;
 
@@ -89,6 +91,7 @@ export function scrubbingSink(sink: DraftSink, coordinates: Coordinates): DraftS
   let held = '';
   return {
     append(words) {
+      if (held.length > MOST_HELD_UNITS) return;
       const text = passed + held + words;
       const figures = findFigures(text, coordinates, passed.length);
       const length = Math.max(passed.length, settledLength(text, figures));
