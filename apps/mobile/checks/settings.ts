@@ -3,7 +3,7 @@ import { textOf, unless, type Sources } from './sources';
 const SHAPES: Record<string, [RegExp, string]> = {
   // The letters that Apple and Google both allow.
   ASIDE_BUNDLE_ID: [/^[a-z][a-z\d]*(\.[a-z][a-z\d]*)+$/i, 'like com.example.aside'],
-  ASIDE_APPLE_TEAM: [/^([A-Z\d]{10})?$/, 'ten capitals and digits, or empty'],
+  ASIDE_APPLE_TEAM_ID: [/^([A-Z\d]{10})?$/, 'ten capitals and digits, or empty'],
   ASIDE_SERVER_HOST: [/^[a-z\d-]+(\.[a-z\d-]+)+$/, 'a host name alone, with no https://'],
   ASIDE_DEBUG_SERVER_URL: [/^https?:\/\/[^/]+$/, 'an address with no path or final slash'],
   ASIDE_BUGSNAG_KEY: [/^([a-f\d]{32})?$/i, '32 hexadecimal digits, or empty'],

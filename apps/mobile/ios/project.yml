@@ -10,7 +10,7 @@ options:
 
 # A plain map, as in phone.json: XcodeGen ignores one that is mixed with `base`.
 settings:
-  DEVELOPMENT_TEAM: $(ASIDE_APPLE_TEAM)
+  DEVELOPMENT_TEAM: $(ASIDE_APPLE_TEAM_ID)
   MARKETING_VERSION: $(ASIDE_VERSION)
   CURRENT_PROJECT_VERSION: $(ASIDE_BUILD)
   SWIFT_VERSION: '5.0'

@@ -1,0 +1,78 @@
+import type { Billing } from '../src/device/billing/types';
+import { createPhone, SERVER_URL, type Phone } from './phone';
+
+const OFFER = { productId: 'pro', accountToken: '0b6f3c1e-5a52-4f0e-9c55-3f1d2f6f7a10' };
+
+let phone: Phone;
+let billing: Billing;
+
+beforeEach(() => {
+  phone = createPhone();
+  phone.restart();
+  billing = require('../src/device/billing').billing;
+});
+
+describe('billing', () => {
+  it.each([
+    [
+      { status: 'purchased', proof: 'signed' },
+      { type: 'purchased', purchase: { store: 'apple', proof: 'signed' } },
+    ],
+    [{ status: 'pending' }, { type: 'pending' }],
+    [{ status: 'cancelled' }, { type: 'cancelled' }],
+  ])('passes on the outcome %j, and finishes nothing itself', async (checkout, outcome) => {
+    phone.billing.purchase.mockResolvedValue(checkout);
+    expect(await billing.purchase(OFFER)).toEqual(outcome);
+    expect(phone.billing.purchase).toHaveBeenCalledWith(OFFER.productId, OFFER.accountToken);
+    expect(phone.billing.finish).not.toHaveBeenCalled();
+  });
+
+  it('has no price and a failed purchase when the store cannot be reached', async () => {
+    phone.billing.price.mockRejectedValue(new Error('offline'));
+    phone.billing.purchase.mockRejectedValue(new Error('offline'));
+    expect(await billing.getPrice('pro')).toBeNull();
+    expect(await billing.purchase(OFFER)).toEqual({ type: 'failed' });
+  });
+
+  it('syncs, which may ask to sign in, only for Restore', async () => {
+    phone.billing.entitlements.mockResolvedValue(['owned']);
+    await billing.entitlements();
+    expect(phone.billing.sync).not.toHaveBeenCalled();
+    expect(await billing.restore()).toEqual([{ store: 'apple', proof: 'owned' }]);
+    expect(phone.billing.sync).toHaveBeenCalledTimes(1);
+  });
+
+  it('gives a listener unfinished purchases and later ones, until it stops', async () => {
+    phone.billing.unfinished.mockResolvedValue(['earlier']);
+    const proofs: string[] = [];
+    const stop = billing.onPurchase(({ proof }) => proofs.push(proof));
+    await phone.billing.unfinished.mock.results[0]!.value;
+    phone.billing.announce('approved');
+    stop();
+    phone.billing.announce('too late');
+    expect(proofs).toEqual(['earlier', 'approved']);
+  });
+});
+
+describe('the opener', () => {
+  it.each(['tel:911', 'aside://upgrade', 'http://example.com/', `${SERVER_URL}.example.com/`])(
+    'refuses an address that is neither https nor our server (%#)',
+    async url => {
+      await expect(require('../src/device/opener').opener.openUrl(url)).rejects.toThrow('https');
+      expect(phone.messages.openContainer).not.toHaveBeenCalled();
+    }
+  );
+
+  it('leads to Upgrade through the container app', async () => {
+    await require('../src/device/opener').opener.openApp('upgrade');
+    expect(phone.messages.openContainer).toHaveBeenCalledWith('aside://upgrade');
+  });
+});
+
+it('clears one async store and leaves the other', async () => {
+  const { createAsyncStore } = require('../src/device/key-value/async-store');
+  const [cache, shared] = [createAsyncStore('cache'), createAsyncStore('shared')];
+  await Promise.all([cache.set('key', 'history'), shared.set('key', 'draft')]);
+  await cache.clear();
+  expect([await cache.get('key'), await shared.get('key')]).toEqual([null, 'draft']);
+});

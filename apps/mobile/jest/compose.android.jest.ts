@@ -1,0 +1,45 @@
+import type { HistoryPage } from '@aside/contract';
+import { ask, createPhone, press } from './phone';
+
+it('fills the prompt with what another app handed over, and asks nothing by itself', async () => {
+  const phone = createPhone();
+  phone.compose.handover = { text: 'What does “serendipity” mean?' };
+  const ui = phone.launch();
+  await ui.screen.findByDisplayValue('What does “serendipity” mean?');
+  await ui.screen.findByText('50 left today');
+  expect((await phone.call<HistoryPage>('GET', '/history')).items).toEqual([]);
+});
+
+it('attaches a shared photo beside its text', async () => {
+  const phone = createPhone();
+  phone.compose.handover = { text: 'What plant is this?', imageUri: 'content://gallery/1' };
+  const ui = phone.launch();
+  const prompt = await ui.screen.findByPlaceholderText('Ask about this photo');
+  expect(prompt.props.value).toBe('What plant is this?');
+});
+
+it('delivers one line that ends in the link, as a line break could send the message', async () => {
+  const phone = createPhone();
+  const ui = phone.launch();
+  await ask(ui, 'Why is the sky blue?');
+  await press(ui, 'Send to chat');
+  await ui.waitFor(() =>
+    expect(phone.compose.deliver.mock.calls).toEqual([
+      [expect.stringMatching(/^.+ http:\S+\/c\/[\w-]{22}$/), null],
+    ])
+  );
+});
+
+it('delivers a photo with the link that stands in for it', async () => {
+  const phone = createPhone();
+  const ui = phone.launch();
+  await press(ui, /^Model:/);
+  await press(ui, /^GPT Image/, 'radio');
+  await ask(ui, 'a cat surfing');
+  await press(ui, 'Send as photo');
+  await ui.waitFor(() =>
+    expect(phone.compose.deliver.mock.calls).toEqual([
+      [expect.stringContaining('/c/'), 'file:///outgoing/1.jpg'],
+    ])
+  );
+});
