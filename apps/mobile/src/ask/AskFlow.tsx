@@ -6,13 +6,12 @@ import { ConsentSheet } from '../consent/ConsentSheet';
 import type { ChatHost } from '../device/chat-host/types';
 import { environment } from '../device/environment';
 import { switchOff } from '../location';
-import { Generating } from '../result/Generating';
-import { Result } from '../result/Result';
-import { ResultSummary } from '../result/ResultSummary';
+import { Answer } from '../result/Answer';
 import { onReconnect } from '../user';
 import { AskHeader } from './AskHeader';
+import { isComposing } from './state';
 import { dispatch, open, startFollowUp, submit, useAsk } from './use-ask';
-import { useDrawer, type Drawer } from './use-drawer';
+import { useDrawer } from './use-drawer';
 
 function useOpening(): void {
   useEffect(() => {
@@ -23,15 +22,6 @@ function useOpening(): void {
   }, []);
 }
 
-function Screen({ drawer }: { drawer: Drawer }): ReactElement | null {
-  const { isOpen, job, answer } = useAsk();
-  if (!isOpen) return null;
-  if (job) return <Generating {...job} isCompact={drawer.isCompact} />;
-  if (!answer?.response) return <Compose drawer={drawer} />;
-  const Answer = drawer.isCompact ? ResultSummary : Result;
-  return <Answer request={answer} response={answer.response} drawer={drawer} />;
-}
-
 interface AskFlowProps {
   host: ChatHost;
   initialFollowUp?: FollowUp;
@@ -40,6 +30,8 @@ interface AskFlowProps {
 /** From a question to a card in the message field. Its parent keeps it clear of the keyboard. */
 export function AskFlow({ host, initialFollowUp }: AskFlowProps): ReactElement {
   const drawer = useDrawer(host);
+  const isOpen = useAsk(state => state.isOpen);
+  const Screen = useAsk(isComposing) ? Compose : Answer;
   const isAskingConsent = useAsk(state => state.isAskingConsent);
   useOpening();
   useEffect(() => initialFollowUp && startFollowUp(initialFollowUp), [initialFollowUp]);
@@ -47,7 +39,7 @@ export function AskFlow({ host, initialFollowUp }: AskFlowProps): ReactElement {
   return (
     <View style={styles.flow}>
       <AskHeader />
-      <Screen drawer={drawer} />
+      {isOpen && <Screen drawer={drawer} />}
       <ConsentSheet
         visible={isAskingConsent}
         onAgreed={() => useAsk.getState().isAskingConsent && submit()}

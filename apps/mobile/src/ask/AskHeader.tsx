@@ -4,22 +4,23 @@ import { StyleSheet, View } from 'react-native';
 import { QuotaBadge } from '../pro';
 import { DemoLabel, Icon, IconButton, SPACE, TARGET, Text, useTheme } from '../ui';
 import { useModels } from '../user';
+import { isComposing } from './state';
 import { dispatch, useAsk } from './use-ask';
 
 export function AskHeader(): ReactElement {
-  const { isLargeText } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const isDemo = useModels(state => state.demo);
   // Generating and Result label the answer itself.
-  const isComposing = useAsk(({ job, answer }) => !job && !answer);
+  const isCompose = useAsk(isComposing);
   const isAnswered = useAsk(({ job, answer }) => !job && answer !== null);
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, { borderColor: isCompose ? 'transparent' : colors.border }]}>
       <View style={styles.brand}>
         <Icon name="aside" color="accent" />
         {!isLargeText && <Text variant="heading">{APP_NAME}</Text>}
       </View>
       <View style={styles.status}>
-        {isDemo && isComposing && <DemoLabel />}
+        {isDemo && isCompose && <DemoLabel />}
         <QuotaBadge />
       </View>
       {isAnswered && (
@@ -42,6 +43,7 @@ const styles = StyleSheet.create({
     gap: SPACE.xs,
     minHeight: TARGET,
     paddingHorizontal: SPACE.lg,
+    borderBottomWidth: StyleSheet.hairlineWidth,
   },
   brand: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   status: {
@@ -52,6 +54,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: SPACE.sm,
     rowGap: SPACE.xs,
+    paddingVertical: SPACE.xs,
   },
   restart: { marginEnd: -SPACE.sm },
 });

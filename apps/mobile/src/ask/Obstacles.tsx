@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { LimitNotice, useIsAtLimit } from '../pro';
-import { Banner } from '../ui';
+import { Banner, useAnnouncement } from '../ui';
 import { OfflineBanner } from '../user';
 import { dispatch, submit, useAsk, useCanSubmit } from './use-ask';
 
@@ -9,6 +9,7 @@ export function Obstacles(): ReactElement {
   const problem = useAsk(state => state.problem);
   const canSubmit = useCanSubmit();
   const isLimit = problem?.kind === 'limit';
+  useAnnouncement(problem?.title);
 
   // The notice says more, and goes by itself on an upgrade. The refusal is shown only when there
   // is no notice, as when requests still running hold the last units.

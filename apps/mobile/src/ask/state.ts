@@ -6,10 +6,15 @@ import { failureProblem, type Problem } from './problems';
 
 export type Step = 'uploading' | 'locating' | 'asking' | 'reopening';
 
+export interface Job {
+  step: Step;
+  words: string;
+}
+
 /** Generating shows while there is a job, else Result while there is an answer, else Compose. */
 export interface AskState {
   draft: Draft;
-  job: { step: Step; words: string } | null;
+  job: Job | null;
   /**
    * The request whose outcome is not known. It outlives its job when the server was not heard
    * from, so that asking the same thing again cannot count twice.
@@ -21,6 +26,8 @@ export interface AskState {
   isStaged: boolean;
   problem: Problem | null;
   isAskingConsent: boolean;
+  /** The prompt takes the focus as soon as it can be typed in. */
+  wantsKeyboard: boolean;
 }
 
 export type AskEvent =
@@ -29,6 +36,8 @@ export type AskEvent =
   | { type: 'captioned'; change: Pick<Draft, 'caption' | 'captionPosition'> }
   | { type: 'prefilled'; text?: string; photo?: Photo }
   | { type: 'followedUp'; followUp: FollowUp }
+  | { type: 'keyboardWanted' }
+  | { type: 'keyboardOpened' }
   | { type: 'consentAsked' }
   | { type: 'consentClosed' }
   | { type: 'started'; id: string; step: Step; model: ModelId }
@@ -53,10 +62,11 @@ export function composing(draft: Draft): AskState {
     isStaged: false,
     problem: null,
     isAskingConsent: false,
+    wantsKeyboard: false,
   };
 }
 
-function isComposing({ job, answer }: AskState): boolean {
+export function isComposing({ job, answer }: AskState): boolean {
   return !job && !answer;
 }
 
@@ -73,11 +83,7 @@ function answered(state: AskState, answer: AskRequest): AskState {
   return { ...composing(state.draft), answer };
 }
 
-function whileWorking(
-  state: AskState,
-  job: NonNullable<AskState['job']>,
-  event: AskEvent
-): AskState {
+function whileWorking(state: AskState, job: Job, event: AskEvent): AskState {
   switch (event.type) {
     case 'heard': {
       const { update } = event;
@@ -111,6 +117,9 @@ function whileIdle(state: AskState, event: AskEvent): AskState {
       return answer ? state : composing({ ...draft, ...event.change });
     case 'captioned':
       return { ...state, draft: { ...draft, ...event.change } };
+    case 'keyboardWanted':
+    case 'keyboardOpened':
+      return { ...state, wantsKeyboard: event.type === 'keyboardWanted' };
     case 'consentAsked':
     case 'consentClosed':
       return { ...state, isAskingConsent: event.type === 'consentAsked' };
@@ -126,7 +135,7 @@ function whileIdle(state: AskState, event: AskEvent): AskState {
     case 'problemDismissed':
       return { ...state, problem: null };
     case 'promptReopened':
-      return composing(draft);
+      return { ...composing(draft), wantsKeyboard: true };
     case 'staged':
       return { ...state, isStaged: event.isStaged && answer !== null };
     case 'sent':
@@ -151,7 +160,7 @@ export function reduce(state: AskState, event: AskEvent): AskState {
     case 'followedUp': {
       const { followUp } = event;
       const draft = nextDraft(state);
-      return composing({ ...draft, followUp, model: followUp.model });
+      return { ...composing({ ...draft, followUp, model: followUp.model }), wantsKeyboard: true };
     }
     case 'started':
       return {

@@ -1,40 +1,49 @@
 import { isImageModel, requestKind, SLOTS } from '@aside/contract';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View, type TextInput } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { hasPicture } from '../ask/draft';
 import { Obstacles } from '../ask/Obstacles';
-import { edit, submit, useAsk, useModel } from '../ask/use-ask';
+import { dispatch, edit, submit, useAsk, useModel } from '../ask/use-ask';
 import type { Drawer } from '../ask/use-drawer';
 import { CaptionField } from '../captions';
 import { FollowUpChip } from '../cards';
 import { LocationNote, LocationToggle } from '../location';
 import { AttachPhotoButton, PhotoPreview } from '../photos';
-import { Banner, Capsule, SPACE } from '../ui';
+import { Banner, Capsule, EndScrollView, SPACE, Text } from '../ui';
+import { useModels } from '../user';
 import { ModelPicker } from './ModelPicker';
 import { PromptField } from './PromptField';
+import { StarterChips } from './StarterChips';
+import { startersFor, type Starter } from './starters';
 import { Welcome } from './Welcome';
 
 export function Compose({ drawer }: { drawer: Drawer }): ReactElement {
   const { isCompact, expand } = drawer;
   const draft = useAsk(state => state.draft);
+  const wantsKeyboard = useAsk(state => state.wantsKeyboard);
+  const models = useModels(state => state.models);
   const model = useModel();
   const makesImages = isImageModel(model.id);
   const kind = requestKind(model.id, hasPicture(draft));
+  const starters = startersFor(draft, kind, models);
   const [isPicking, setPicking] = useState(false);
-  const [wantsKeyboard, setWantsKeyboard] = useState(false);
   const field = useRef<TextInput>(null);
-  const scroller = useRef<ScrollView>(null);
 
   // The field exists only once the host has finished expanding.
   useEffect(() => {
     if (!wantsKeyboard || isCompact) return;
     field.current?.focus();
-    setWantsKeyboard(false);
+    dispatch({ type: 'keyboardOpened' });
   }, [wantsKeyboard, isCompact]);
 
   function type(): void {
     expand();
-    setWantsKeyboard(true);
+    dispatch({ type: 'keyboardWanted' });
+  }
+
+  function start(starter: Starter): void {
+    edit({ prompt: starter.prompt, model: starter.model ?? draft.model });
+    type();
   }
 
   function pickModel(): void {
@@ -43,36 +52,28 @@ export function Compose({ drawer }: { drawer: Drawer }): ReactElement {
     setPicking(true);
   }
 
-  /** When there is too little room, what matters most is what sits nearest the field. */
-  function showEnd(): void {
-    scroller.current?.scrollToEnd({ animated: false });
-  }
-
   return (
     <>
-      <ScrollView
-        ref={scroller}
-        onLayout={showEnd}
-        onContentSizeChange={showEnd}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
-        <Welcome
-          model={model}
-          kind={kind}
-          isEmpty={draft.prompt === '' && !draft.followUp}
-          isCompact={isCompact}
-          onStart={prompt => {
-            edit({ prompt });
-            type();
-          }}
-        />
+      <EndScrollView contentContainerStyle={styles.content}>
+        {isCompact ? (
+          <StarterChips starters={starters} onStart={start} />
+        ) : (
+          <Welcome model={model} kind={kind} starters={starters} onStart={start} />
+        )}
         {draft.followUp && (
           <FollowUpChip followUp={draft.followUp} onRemove={() => edit({ followUp: null })} />
         )}
         {draft.photo && <PhotoPreview photo={draft.photo} onRemove={() => edit({ photo: null })} />}
         {makesImages && !isCompact && (
-          <CaptionField value={draft.caption} onChange={caption => edit({ caption })} />
+          <View style={styles.caption}>
+            {/* Once it is filled in, nothing else tells this field from the prompt. */}
+            {draft.caption !== '' && (
+              <Text variant="note" color="muted" style={styles.captionLabel}>
+                Caption
+              </Text>
+            )}
+            <CaptionField value={draft.caption} onChange={caption => edit({ caption })} />
+          </View>
         )}
         {!makesImages && <LocationNote />}
         {!model.available && (
@@ -84,7 +85,7 @@ export function Compose({ drawer }: { drawer: Drawer }): ReactElement {
           />
         )}
         <Obstacles />
-      </ScrollView>
+      </EndScrollView>
 
       <View style={styles.composer}>
         <View style={styles.tools}>
@@ -127,8 +128,16 @@ export function Compose({ drawer }: { drawer: Drawer }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs },
+  content: {
+    flexGrow: 1,
+
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingTop: SPACE.xs,
+  },
   composer: { gap: SPACE.xs, padding: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: SPACE.md },
   tools: { flexDirection: 'row', alignItems: 'center' },
+  caption: { gap: SPACE.xs },
+  captionLabel: { paddingHorizontal: SPACE.lg },
   spacer: { flex: 1 },
 });

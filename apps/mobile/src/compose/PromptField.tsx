@@ -27,9 +27,10 @@ export function PromptField({
   ref,
 }: PromptFieldProps): ReactElement {
   const { colors } = useTheme();
-  const prompt = useAsk(state => state.draft.prompt);
+  const { prompt, followUp } = useAsk(state => state.draft);
+  const wantsKeyboard = useAsk(state => state.wantsKeyboard);
   const canSubmit = useCanSubmit();
-  const placeholder = PLACEHOLDERS[kind];
+  const placeholder = followUp && kind === 'text' ? 'Ask a follow-up' : PLACEHOLDERS[kind];
   const ask = (
     <IconButton icon="send" label="Ask" variant="filled" disabled={!canSubmit} onPress={onSubmit} />
   );
@@ -37,15 +38,23 @@ export function PromptField({
   if (isCompact) {
     return (
       <View style={styles.row}>
-        <Touchable
-          label="Prompt"
-          onPress={onWantsKeyboard}
-          style={[styles.pill, { backgroundColor: colors.surface, borderColor: colors.border }]}
-        >
-          <Text numberOfLines={1} color={prompt ? 'text' : 'muted'}>
-            {prompt || placeholder}
-          </Text>
-        </Touchable>
+        {/* The words lie over the button, as its name would hide them from a screen reader. */}
+        <View style={styles.field}>
+          <Touchable
+            label="Prompt"
+            onPress={onWantsKeyboard}
+            style={[
+              StyleSheet.absoluteFill,
+              FIELD_SHAPE,
+              { backgroundColor: colors.surface, borderColor: colors.border },
+            ]}
+          />
+          <View style={styles.words}>
+            <Text numberOfLines={1} color={prompt ? 'text' : 'muted'}>
+              {prompt || placeholder}
+            </Text>
+          </View>
+        </View>
         {ask}
       </View>
     );
@@ -57,6 +66,8 @@ export function PromptField({
       multiline
       placeholder={placeholder}
       value={prompt}
+      // A browser would put the cursor before what is already there.
+      selection={wantsKeyboard ? { start: prompt.length, end: prompt.length } : undefined}
       limit={LIMITS.promptCharacters}
       onChangeText={text => edit({ prompt: text })}
       enterKeyHint="send"
@@ -70,5 +81,11 @@ export function PromptField({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACE.sm },
-  pill: { ...FIELD_SHAPE, flex: 1 },
+  field: { flex: 1 },
+  words: {
+    ...FIELD_SHAPE,
+    borderColor: 'transparent',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
 });

@@ -1,9 +1,9 @@
-import { isImageModel, type RequestKind } from '@aside/contract';
+import type { RequestKind } from '@aside/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ShownModel } from '../ask/draft';
-import { Capsule, ModelMark, SPACE, Text } from '../ui';
-import { STARTERS } from './starters';
+import { Group, ModelMark, Row, SPACE, Text, useTheme } from '../ui';
+import type { Starter } from './starters';
 
 const VERBS: Record<RequestKind, string> = {
   text: 'Ask',
@@ -15,48 +15,45 @@ const VERBS: Record<RequestKind, string> = {
 interface WelcomeProps {
   model: ShownModel;
   kind: RequestKind;
-  /** Starters are offered only while there is nothing for them to replace. */
-  isEmpty: boolean;
-  isCompact: boolean;
-  onStart: (prompt: string) => void;
+  starters: Starter[];
+  onStart: (starter: Starter) => void;
 }
 
 /** Fills the room above the field: who will answer, and some ways to begin. */
-export function Welcome({ model, kind, isEmpty, isCompact, onStart }: WelcomeProps): ReactElement {
+export function Welcome({ model, kind, starters, onStart }: WelcomeProps): ReactElement {
+  const { isLargeText } = useTheme();
   return (
     <View style={styles.welcome}>
-      {!isCompact && <ModelMark model={model.id} size={56} />}
-      <View style={styles.words}>
-        <Text role="heading" variant={isCompact ? 'heading' : 'title'} style={styles.centred}>
+      <View style={styles.model}>
+        {!isLargeText && <ModelMark model={model.id} size={56} />}
+        <Text role="heading" variant={isLargeText ? 'heading' : 'title'} style={styles.title}>
           {VERBS[kind]} {model.label}
         </Text>
-        {!isCompact && (
-          <Text color="muted" style={styles.centred}>
-            {isImageModel(model.id) ? 'Make a picture' : 'Get an answer with sources'}, then send it
-            to the chat.
-          </Text>
-        )}
+        <Text color="muted" style={styles.centred}>
+          {model.description}
+        </Text>
       </View>
-      {isEmpty && (
-        <View style={styles.starters}>
-          {STARTERS[kind].map(({ icon, title, prompt }) => (
-            <Capsule
-              key={title}
-              tone="accent"
-              icon={icon}
-              text={title}
-              onPress={() => onStart(prompt)}
+      {starters.length > 0 && (
+        <Group>
+          {starters.map(starter => (
+            <Row
+              key={starter.title}
+              icon={starter.icon}
+              title={starter.title}
+              detail={starter.prompt.replace(/,? $/, '…')}
+              trailing={null}
+              onPress={() => onStart(starter)}
             />
           ))}
-        </View>
+        </Group>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  welcome: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.sm },
-  words: { gap: SPACE.xs, maxWidth: '100%' },
+  welcome: { flexGrow: 1, justifyContent: 'center', gap: SPACE.xl, paddingVertical: SPACE.sm },
+  model: { alignItems: 'center' },
+  title: { marginTop: SPACE.md, textAlign: 'center' },
   centred: { textAlign: 'center' },
-  starters: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 6 },
 });

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useAttempt } from '../cards/use-attempt';
 import { environment } from '../device/environment';
 import { openLink } from '../result/open-link';
-import { Banner, Button, Group, Row, Sheet, Text } from '../ui';
+import { Banner, Button, Group, Row, Sheet, Skeleton, Text } from '../ui';
 import { useModels } from '../user';
 import { giveConsent } from './consent';
 import { recipientsOf } from './recipients';
@@ -52,11 +52,15 @@ export function ConsentSheet({ visible, onAgreed, onClose }: ConsentSheetProps):
           detail="Stand-ins answer, so nothing reaches these companies."
         />
       )}
-      <Group>
-        {recipients.map(({ provider, labels }) => (
-          <Row key={provider} title={provider} value={labels.join(', ')} />
-        ))}
-      </Group>
+      {recipients.length === 0 ? (
+        <Skeleton label="Loading the companies" />
+      ) : (
+        <Group>
+          {recipients.map(({ provider, labels }) => (
+            <Row key={provider} title={provider} value={labels.join(', ')} />
+          ))}
+        </Group>
+      )}
       <Group footer="You can withdraw this in the app, under Account.">
         <Row
           role="link"

@@ -1,22 +1,34 @@
 import { textDirection } from '@aside/contract/markdown';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { RADIUS, SPACE, Text, textRunning, useTheme } from '../ui';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { EndScrollView, RADIUS, SPACE, Text, textRunning, useTheme } from '../ui';
 
 interface ExchangeProps {
   prompt?: string;
   /** Stays in view while the rest scrolls. */
   footer: ReactNode;
+  /** The content ends in a field, which must stay in view when the keyboard takes its room. */
+  endsInField?: boolean;
   children: ReactNode;
 }
 
-/** The layout that Generating and Result share, so that the words stay put when the answer ends. */
-export function Exchange({ prompt, footer, children }: ExchangeProps): ReactElement {
+/** A prompt and what came of it, over a bar of actions. */
+export function Exchange({ prompt, footer, endsInField, children }: ExchangeProps): ReactElement {
   const { colors } = useTheme();
   const [isWhole, setWhole] = useState(false);
+  const scroller = useRef<ScrollView>(null);
+  const room = useRef(0);
+
+  function resize({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (endsInField && layout.height < room.current) scroller.current?.scrollToEnd();
+    room.current = layout.height;
+  }
+
   return (
     <>
       <ScrollView
+        ref={scroller}
+        onLayout={resize}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
@@ -24,7 +36,7 @@ export function Exchange({ prompt, footer, children }: ExchangeProps): ReactElem
         {prompt && (
           <View style={[styles.bubble, { backgroundColor: colors.accentFill }]}>
             <Text
-              numberOfLines={isWhole ? undefined : 3}
+              numberOfLines={isWhole ? undefined : 2}
               suppressHighlighting
               onPress={() => setWhole(!isWhole)}
               style={[styles.prompt, textRunning(textDirection(prompt))]}
@@ -35,13 +47,20 @@ export function Exchange({ prompt, footer, children }: ExchangeProps): ReactElem
         )}
         {children}
       </ScrollView>
-      {footer && <View style={[styles.footer, { borderColor: colors.border }]}>{footer}</View>}
+      {footer && (
+        <EndScrollView
+          style={[styles.footer, { borderColor: colors.border }]}
+          contentContainerStyle={styles.actions}
+        >
+          {footer}
+        </EndScrollView>
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACE.md, padding: SPACE.lg, paddingTop: SPACE.sm },
+  content: { gap: SPACE.md, padding: SPACE.lg, paddingTop: SPACE.md },
   bubble: {
     alignSelf: 'flex-end',
     maxWidth: '85%',
@@ -51,9 +70,10 @@ const styles = StyleSheet.create({
   },
   prompt: { lineHeight: 22 },
   footer: {
-    gap: SPACE.sm,
-    paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.md,
+    flexGrow: 0,
+    flexShrink: 0,
+    maxHeight: '60%',
     borderTopWidth: StyleSheet.hairlineWidth,
   },
+  actions: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
 });

@@ -1,11 +1,10 @@
 import { isImageModel, type Source } from '@aside/contract';
 import { useDeferredValue, type ReactElement } from 'react';
-import type { Step } from '../ask/state';
-import { cancel, useAsk, useModel } from '../ask/use-ask';
+import type { Job, Step } from '../ask/state';
+import { cancel, useModel } from '../ask/use-ask';
 import { LocationNote } from '../location';
 import { Button, Skeleton, Spinner } from '../ui';
 import { OfflineBanner, useModels } from '../user';
-import { Exchange } from './Exchange';
 import { MarkdownText } from './markdown/MarkdownText';
 import { ModelLine } from './ModelLine';
 
@@ -19,14 +18,7 @@ const ACTIVITIES: Record<Exclude<Step, 'asking'>, string> = {
   reopening: 'Catching up…',
 };
 
-interface GeneratingProps {
-  step: Step;
-  words: string;
-  isCompact: boolean;
-}
-
-export function Generating({ step, words, isCompact }: GeneratingProps): ReactElement {
-  const prompt = useAsk(state => state.draft.prompt);
+export function Generating({ step, words }: Job): ReactElement {
   const isDemo = useModels(state => state.demo);
   const model = useModel();
   // Parsing a long answer must not hold up a tap on Cancel.
@@ -35,16 +27,7 @@ export function Generating({ step, words, isCompact }: GeneratingProps): ReactEl
   const work = makesImage ? 'Drawing…' : words ? 'Writing…' : 'Thinking…';
 
   return (
-    <Exchange
-      prompt={isCompact ? undefined : prompt}
-      footer={
-        <>
-          <OfflineBanner />
-          {step === 'locating' && <LocationNote />}
-          <Button label="Cancel" variant="neutral" onPress={cancel} />
-        </>
-      }
-    >
+    <>
       <ModelLine
         model={model.id}
         modelLabel={model.label}
@@ -58,6 +41,16 @@ export function Generating({ step, words, isCompact }: GeneratingProps): ReactEl
       ) : (
         <Skeleton label="Generating" {...(makesImage && { block: PICTURE_HEIGHT, lines: 0 })} />
       )}
-    </Exchange>
+    </>
+  );
+}
+
+export function GeneratingActions({ step }: { step: Step }): ReactElement {
+  return (
+    <>
+      <OfflineBanner />
+      {step === 'locating' && <LocationNote />}
+      <Button label="Cancel" variant="neutral" onPress={cancel} />
+    </>
   );
 }

@@ -9,6 +9,7 @@ export interface ModelLineProps {
   demo: boolean;
   /** Follows the name: the time, or what the model is doing. */
   detail?: string;
+  note?: ReactNode;
 }
 
 /** Says who is answering. */
@@ -17,6 +18,7 @@ export function ModelLine({
   modelLabel,
   demo,
   detail,
+  note,
   children,
 }: ModelLineProps & { children?: ReactNode }): ReactElement {
   return (
@@ -32,6 +34,7 @@ export function ModelLine({
             {detail}
           </Text>
         )}
+        {note}
       </View>
       {children}
     </View>

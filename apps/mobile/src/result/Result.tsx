@@ -1,72 +1,68 @@
 import type { AskRequest, AskResponse } from '@aside/contract';
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement, RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Obstacles } from '../ask/Obstacles';
 import { dispatch, startFollowUp, submit, useAsk, useCanSubmit } from '../ask/use-ask';
-import type { Drawer } from '../ask/use-drawer';
 import { CaptionEditor, type CaptionEditorHandle } from '../captions';
 import { followUpOf, ReportButton, SendBar } from '../cards';
+import type { ChatHost } from '../device/chat-host/types';
 import { UsedLocation } from '../location';
-import { Button, IconButton, SPACE, useTheme } from '../ui';
+import { Button, IconButton, SPACE, useAnnouncement, useTheme } from '../ui';
 import { CopyButton } from './CopyButton';
-import { Exchange } from './Exchange';
 import { ResponseView } from './ResponseView';
 
-export interface ResultProps {
+interface ResultProps {
   request: AskRequest;
   response: AskResponse;
-  drawer: Drawer;
+  editor: RefObject<CaptionEditorHandle | null>;
 }
 
-function Actions({ response }: { response: AskResponse }): ReactElement {
+export function ResultActions({
+  request,
+  response,
+  editor,
+  host,
+}: ResultProps & { host: ChatHost }): ReactElement {
   const canSubmit = useCanSubmit();
   // At large sizes their names would fill the screen, and leave no room for the answer.
   const Action = useTheme().isLargeText ? IconButton : Button;
   const look = { small: true, variant: 'neutral', style: styles.grows } as const;
   return (
-    <View style={styles.actions}>
-      <Action
-        {...look}
-        icon="regenerate"
-        label="Regenerate"
-        disabled={!canSubmit}
-        onPress={submit}
-      />
-      <Action
-        {...look}
-        icon="edit"
-        label="Edit prompt"
-        onPress={() => dispatch({ type: 'promptReopened' })}
-      />
-      <CopyButton response={response} />
-    </View>
+    <>
+      <Obstacles />
+      <View style={styles.actions}>
+        <Action
+          {...look}
+          icon="regenerate"
+          label="Regenerate"
+          disabled={!canSubmit}
+          onPress={submit}
+        />
+        <Action
+          {...look}
+          icon="edit"
+          label="Edit prompt"
+          onPress={() => dispatch({ type: 'promptReopened' })}
+        />
+        <CopyButton response={response} />
+      </View>
+      <SendBar request={request} host={host} prepareImage={async () => editor.current?.upload()} />
+    </>
   );
 }
 
-export function Result({ request, response, drawer }: ResultProps): ReactElement {
+export function Result({ request, response, editor }: ResultProps): ReactElement {
   const { caption, captionPosition } = useAsk(state => state.draft);
-  const editor = useRef<CaptionEditorHandle>(null);
+  useAnnouncement(`${request.modelLabel} has answered`);
 
   return (
-    <Exchange
-      prompt={request.prompt}
-      footer={
-        <>
-          <Obstacles />
-          <Actions response={response} />
-          <SendBar
-            request={request}
-            host={drawer.host}
-            prepareImage={async () => editor.current?.upload()}
-          />
-        </>
-      }
-    >
+    <>
       <ResponseView
         response={response}
         model={request.model}
         modelLabel={request.modelLabel}
         demo={request.demo}
+        note={<UsedLocation request={request} />}
         image={
           <CaptionEditor
             ref={editor}
@@ -79,7 +75,6 @@ export function Result({ request, response, drawer }: ResultProps): ReactElement
           />
         }
       />
-      <UsedLocation request={request} />
       <View style={styles.extras}>
         <Button
           small
@@ -90,7 +85,7 @@ export function Result({ request, response, drawer }: ResultProps): ReactElement
         />
         <ReportButton target={{ requestId: request.id }} />
       </View>
-    </Exchange>
+    </>
   );
 }
 

@@ -1,3 +1,4 @@
+import type { AskRequest, AskResponse } from '@aside/contract';
 import { textDirection, toPlainText } from '@aside/contract/markdown';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
@@ -6,10 +7,15 @@ import { useAsk } from '../ask/use-ask';
 import { Button, RADIUS, SPACE, Text, textRunning } from '../ui';
 import { Exchange } from './Exchange';
 import { ModelLine } from './ModelLine';
-import type { ResultProps } from './Result';
+
+interface ResultSummaryProps {
+  request: AskRequest;
+  response: AskResponse;
+  onExpand: () => void;
+}
 
 /** Result in the compact drawer, which has no room to read in and no keyboard for a caption. */
-export function ResultSummary({ request, response, drawer }: ResultProps): ReactElement {
+export function ResultSummary({ request, response, onExpand }: ResultSummaryProps): ReactElement {
   const isStaged = useAsk(state => state.isStaged);
   const { text, thumbnailUrl, sources } = response;
   const words = text ? toPlainText(text, sources.length) : request.prompt;
@@ -17,9 +23,7 @@ export function ResultSummary({ request, response, drawer }: ResultProps): React
 
   return (
     <Exchange
-      footer={
-        <Button label={show} variant={isStaged ? 'neutral' : 'filled'} onPress={drawer.expand} />
-      }
+      footer={<Button label={show} variant={isStaged ? 'neutral' : 'filled'} onPress={onExpand} />}
     >
       <ModelLine
         model={request.model}

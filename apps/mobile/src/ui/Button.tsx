@@ -1,6 +1,6 @@
 import type { Palette } from '@aside/contract';
 import type { ReactElement } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Spinner } from './Spinner';
@@ -28,63 +28,52 @@ interface ButtonProps extends Omit<TouchableProps, 'children'> {
   small?: boolean;
 }
 
-function useLook(variant: Variant): { ground: StyleProp<ViewStyle>; ink: keyof Palette } {
-  const { colors } = useTheme();
-  const { ground, ink } = VARIANTS[variant];
-  return { ground: ground && { backgroundColor: colors[ground] }, ink };
+interface FrameProps extends ButtonProps {
+  iconSize: number;
+  showsLabel?: boolean;
 }
 
-export function Button({
+function Frame({
   variant = 'filled',
   icon,
+  iconSize,
+  showsLabel,
   busy,
   small,
   style,
   onPress,
   ...props
-}: ButtonProps): ReactElement {
-  const { ground, ink } = useLook(variant);
+}: FrameProps): ReactElement {
+  const { colors } = useTheme();
+  const { ground, ink } = VARIANTS[variant];
   return (
     <Touchable
       {...props}
       aria-busy={busy}
       onPress={busy ? undefined : onPress}
-      style={[styles.button, small ? styles.small : styles.regular, ground, style]}
+      style={[ground && { backgroundColor: colors[ground] }, style]}
     >
       {busy && <Spinner label="Working" color={ink} />}
-      {!busy && icon && <Icon name={icon} size={small ? 18 : 20} color={ink} />}
-      <Text variant={small ? 'noteStrong' : 'label'} color={ink} style={styles.label}>
-        {props.label}
-      </Text>
-    </Touchable>
-  );
-}
-
-/** A round button whose label is only spoken. */
-export function IconButton({
-  variant = 'quiet',
-  icon,
-  busy,
-  small,
-  style,
-  onPress,
-  ...props
-}: ButtonProps & { icon: IconName }): ReactElement {
-  const { ground, ink } = useLook(variant);
-  return (
-    <Touchable
-      {...props}
-      aria-busy={busy}
-      onPress={busy ? undefined : onPress}
-      style={[styles.round, ground, style]}
-    >
-      {busy ? (
-        <Spinner label="Working" color={ink} />
-      ) : (
-        <Icon name={icon} size={small ? 18 : 24} color={ink} />
+      {!busy && icon && <Icon name={icon} size={iconSize} color={ink} />}
+      {showsLabel && (
+        <Text variant={small ? 'noteStrong' : 'label'} color={ink} style={styles.label}>
+          {props.label}
+        </Text>
       )}
     </Touchable>
   );
+}
+
+export function Button({ style, ...props }: ButtonProps): ReactElement {
+  const shape = [styles.button, props.small ? styles.small : styles.regular];
+  return <Frame {...props} showsLabel iconSize={props.small ? 18 : 20} style={[shape, style]} />;
+}
+
+/** A round button whose label is only spoken. */
+export function IconButton({ style, ...props }: ButtonProps & { icon: IconName }): ReactElement {
+  const { isLargeText } = useTheme();
+  const iconSize = props.small && !isLargeText ? 18 : 24;
+  return <Frame variant="quiet" {...props} iconSize={iconSize} style={[styles.round, style]} />;
 }
 
 const styles = StyleSheet.create({

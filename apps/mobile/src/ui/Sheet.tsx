@@ -76,7 +76,7 @@ function Panel({
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && <View style={[styles.footer, { borderColor: colors.border }]}>{footer}</View>}
       </View>
     </Modal>
   );
@@ -100,5 +100,10 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1 },
   content: { gap: SPACE.lg, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
-  footer: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
+  footer: {
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
 });

@@ -8,7 +8,6 @@ import { RADIUS, SPACE, TARGET, TYPE, useTheme } from './theme';
 const LINE_HEIGHT = 22;
 const BORDER = 1;
 const PADDING = (TARGET - LINE_HEIGHT) / 2 - BORDER;
-const MAX_LINES = 5;
 /** The share of the limit from which the counter shows. */
 const COUNTER_FROM = 0.9;
 
@@ -42,8 +41,12 @@ export function TextField({
   onBlur,
   ...props
 }: TextFieldProps): ReactElement {
-  const { colors, fontScale, scheme } = useTheme();
+  const { colors, fontScale, isLargeText, scheme } = useTheme();
   const [isFocused, setFocused] = useState(false);
+  // Five large lines and a keyboard would leave a small phone no room for anything else.
+  const maxLines = isLargeText ? 3 : 5;
+  // iOS draws a single line off centre once it has a line height.
+  const lineHeight = props.multiline ? LINE_HEIGHT : undefined;
   const count = countCharacters(tidyText(props.value));
   const excess = limit === undefined ? 0 : count - limit;
   const problem = excess > 0 ? `Too long by ${excess.toLocaleString()}` : error;
@@ -69,13 +72,13 @@ export function TextField({
           }}
           style={[
             styles.input,
-            scaleType({ fontSize: TYPE.body.fontSize, lineHeight: LINE_HEIGHT }, fontScale),
+            scaleType({ fontSize: TYPE.body.fontSize, lineHeight }, fontScale),
             FIELD_STYLE,
             {
               color: colors.text,
               backgroundColor: colors.surface,
               borderColor: problem ? colors.danger : isFocused ? colors.accent : colors.border,
-              maxHeight: MAX_LINES * LINE_HEIGHT * fontScale + 2 * (PADDING + BORDER),
+              maxHeight: maxLines * LINE_HEIGHT * fontScale + 2 * (PADDING + BORDER),
             },
           ]}
         />

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { RADIUS, SPACE, useTheme } from './theme';
+import { RADIUS, SPACE, TARGET, useTheme } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 type NoticeType = 'success' | 'error';
 
@@ -14,9 +15,10 @@ export function showNotice(message: string, type: NoticeType = 'success'): void 
 
 function Notice({ message, type }: { message?: string; type: NoticeType }): ReactElement | null {
   const { colors } = useTheme();
+  useAnnouncement(message);
   if (!message) return null;
   return (
-    <View role="alert" aria-live="polite" style={[styles.notice, { backgroundColor: colors.text }]}>
+    <View role="alert" style={[styles.notice, { backgroundColor: colors.text }]}>
       <Icon name={type === 'error' ? 'warning' : 'check'} size={18} color="background" />
       <Text variant="noteStrong" color="background" style={styles.message}>
         {message}
@@ -31,8 +33,9 @@ const LAYOUTS: ToastConfig = {
   error: toast => toast.isVisible && <Notice type="error" message={toast.text1} />,
 };
 
+/** Notices drop in just below the screen's top bar. */
 export function NoticeHost({ top }: { top: number }): ReactElement {
-  return <Toast config={LAYOUTS} topOffset={top + SPACE.sm} swipeable={false} />;
+  return <Toast config={LAYOUTS} topOffset={top + TARGET + SPACE.sm} swipeable={false} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,15 +1,10 @@
-import { useEffect, useRef, type KeyboardEvent, type RefObject } from 'react';
+import { useEffect, useRef, type KeyboardEvent } from 'react';
+import type { ViewProps } from 'react-native';
 
 const CONTROLS = 'button:not([disabled]), input, textarea, [tabindex="0"]';
 
-interface DialogProps {
-  ref: RefObject<HTMLElement | null>;
-  tabIndex: -1;
-  onKeyDownCapture: (event: KeyboardEvent) => void;
-}
-
 /** Takes the focus, keeps Tab inside, closes on Escape, and gives the focus back. */
-export function useDialogFocus(onClose: () => void): DialogProps {
+export function useDialogFocus(onClose: () => void): ViewProps {
   const ref = useRef<HTMLElement>(null);
 
   useEffect(() => {
@@ -31,5 +26,5 @@ export function useDialogFocus(onClose: () => void): DialogProps {
     controls[0]?.focus();
   }
 
-  return { ref, tabIndex: -1, onKeyDownCapture };
+  return { ref, tabIndex: -1, onKeyDownCapture } as ViewProps;
 }
