@@ -1,6 +1,7 @@
 function project(platform, testMatch) {
   return {
     displayName: platform,
+    rootDir: __dirname,
     preset: '@react-native/jest-preset',
     haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
     roots: ['<rootDir>/jest', '<rootDir>/src'],
