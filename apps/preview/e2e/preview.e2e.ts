@@ -48,6 +48,48 @@ describe('the conversation', () => {
     ]);
   });
 
+  test('the drawer follows a tap or a swipe on its grabber, and closing ends the extension', async ({
+    preview,
+  }) => {
+    const { page, extension } = preview;
+    async function swipe(grabber: string, distance: number) {
+      await button(page, grabber).hover();
+      const { x, y, width } = (await button(page, grabber).boundingBox())!;
+      await page.mouse.down();
+      await page.mouse.move(x + width / 2, y + distance, { steps: 3 });
+      await page.mouse.up();
+    }
+
+    await button(page, 'Expand Aside').click();
+    await extension.getByRole('textbox', { name: 'Prompt' }).waitFor();
+    await swipe('Collapse Aside', 120);
+    await button(extension, 'Prompt').waitFor();
+    await swipe('Expand Aside', -120);
+    await swipe('Collapse Aside', 120);
+    await swipe('Expand Aside', 120);
+    await button(page, 'Open Aside').waitFor();
+    expect(page.frames()).toHaveLength(1);
+  });
+
+  test('a pending test purchase outlives the app and a reload, and completes when approved', async ({
+    preview,
+  }) => {
+    const { page, app } = preview;
+    await preview.openApp('Account');
+    await button(app, /^Upgrade to Pro/).click();
+    await button(app, 'Subscribe').click();
+    await preview.checkout('Leave pending');
+    await button(page, 'Approve').waitFor();
+
+    await page.reload();
+    await button(page, 'Approve').click();
+    await preview.openApp();
+    await eventually(async () => (await preview.me()).plan).toBe('pro');
+    await preview.viewAs('friend');
+    await preview.openExtension();
+    await preview.extension.getByText('50 left today').waitFor();
+  });
+
   test('a staged card waits for Send, and only a real send is recorded', async ({
     server,
     preview,

@@ -32,6 +32,10 @@
   text-wrap: balance;
 }
 
+.chat:has(.staged) .empty {
+  visibility: hidden;
+}
+
 .empty strong {
   display: block;
   color: var(--text);
@@ -40,7 +44,7 @@
 }
 
 .bubble {
-  max-width: 80%;
+  max-width: 85%;
   overflow: hidden;
   border-radius: 18px;
   background: var(--fill);
@@ -59,7 +63,7 @@
 
 .attachment {
   display: grid;
-  width: 280px;
+  width: 304px;
   color: inherit;
   text-align: start;
   text-decoration: none;

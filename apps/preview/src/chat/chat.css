@@ -108,6 +108,7 @@
 
 .send {
   padding: 6px;
+  outline-offset: -4px;
   background: var(--accent) content-box;
   color: var(--onAccent);
 }
@@ -132,6 +133,10 @@
   transition: height var(--ease);
 }
 
+.drawer iframe {
+  border-radius: inherit;
+}
+
 .drawer.expanded {
   height: calc(100% - 8px - var(--safe));
   box-shadow:
@@ -139,20 +144,20 @@
     0 0 0 40px var(--scrim);
 }
 
-/* The buttons keep their 44 px by reaching up past the drawer's edge. */
+/* Its buttons keep their 44 px by reaching up past the drawer's edge. */
 .handle {
+  position: absolute;
+  inset: -6px 8px auto;
   display: grid;
   grid-template-columns: 44px 1fr 44px;
-  height: 36px;
-  padding: 0 8px;
 }
 
 .handle button {
-  margin-top: -8px;
-  padding-top: 8px;
+  padding-top: 6px;
 }
 
 .grabber {
+  touch-action: none;
   display: grid;
   grid-column: 2;
   place-items: center;

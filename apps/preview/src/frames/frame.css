@@ -14,3 +14,11 @@ body,
 * {
   scrollbar-width: thin;
 }
+
+/*
+ * The phone draws its grabber or its way back over the top of a frame. A page cannot set a frame's
+ * safe area, so this sets the element from which react-native-safe-area-context reads it.
+ */
+body > [style*='safe-area-inset-top'] {
+  padding-top: 38px !important;
+}

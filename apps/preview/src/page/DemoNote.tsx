@@ -14,7 +14,7 @@ export function DemoNote(): ReactElement {
   // It keeps its room while hidden, so that the guide does not jump when the answer comes.
   return (
     <p className="demo" style={{ visibility: isDemo ? 'visible' : 'hidden' }}>
-      No provider key is set, so stand-ins give demo answers. For real ones, put a key such as{' '}
+      Stand-ins are giving demo answers. For real ones, put a key such as{' '}
       <code>ASIDE_OPENAI_KEY</code> in <code>.env</code> and restart.
     </p>
   );

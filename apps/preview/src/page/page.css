@@ -90,7 +90,7 @@ a:active {
 
 @media (width >= 800px) {
   .page {
-    align-items: center;
+    align-items: safe center;
     justify-content: center;
     gap: clamp(32px, 8vw, 112px);
     min-height: 600px;
@@ -98,10 +98,13 @@ a:active {
   }
 
   .guide {
+    /* A short laptop screen gets a tighter column. */
+    --breath: clamp(4px, 7.5vh - 44px, 16px);
+
     display: grid;
     flex: 0 1 400px;
     justify-items: start;
-    gap: 16px;
+    gap: var(--breath);
   }
 
   .brand {
@@ -117,10 +120,11 @@ a:active {
   }
 
   h1 {
-    margin: 24px 0 16px;
-    font-size: clamp(2rem, 3.4vw, 2.625rem);
+    margin: calc(8px + var(--breath)) 0 12px;
+    font-size: clamp(2rem, 5.25vh, 2.625rem);
     line-height: 1.1;
     letter-spacing: -0.025em;
+    text-wrap: balance;
   }
 
   h1 + p {
@@ -180,7 +184,7 @@ a:active {
   }
 
   .demo {
-    padding: 16px 16px 0;
+    padding-top: calc(4px + var(--breath));
     border-top: 1px solid var(--border);
     color: var(--muted);
     font-size: 0.8125rem;

@@ -44,15 +44,16 @@
   z-index: 2;
   display: flex;
   flex-direction: column;
-  padding-block: var(--safe);
+  padding-bottom: var(--safe);
   background: var(--background);
   animation: slide-in var(--ease);
 }
 
 .back {
+  position: absolute;
+  top: calc(var(--safe) / 2);
   display: flex;
   align-items: center;
-  align-self: start;
   padding: 0 16px 0 10px;
   color: var(--muted);
   font-size: 0.875rem;

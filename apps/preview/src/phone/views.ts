@@ -28,7 +28,7 @@ export const VIEWS = {
     person: 'friend',
     hasApp: false,
     peer: 'You',
-    label: 'Friend without',
+    label: 'Friend, no app',
     description: 'Taps through to a page that needs no app.',
   },
 } as const satisfies Record<string, View>;
