@@ -92,7 +92,7 @@ export async function startServer({
   const url = await listen(http, settings);
   const sweeper = startSweeps(
     [
-      { name: 'leases', everyMs: 3 * SECOND_MS, run: () => sweepLeases(services) },
+      { name: 'leases', everyMs: 2 * SECOND_MS, run: () => sweepLeases(services) },
       { name: 'erasure', everyMs: 2 * SECOND_MS, run: createErasureSweep(services) },
       { name: 'billing', everyMs: 5 * SECOND_MS, run: billing.sweep },
       {
@@ -114,6 +114,7 @@ export async function startServer({
       // A submit that was being stored as the drain began has started since.
       await board.drain();
       await sweeper.stop();
+      await billing.close();
       await models.close();
       await demo?.close();
       await storage.close();

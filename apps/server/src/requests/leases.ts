@@ -3,33 +3,40 @@ import type { Services } from '../services';
 import { tryLockUser } from '../sessions/users';
 import { settle, UNAVAILABLE } from './settle';
 
-export const LEASE_MS = 20 * SECOND_MS;
+export const LEASE_MS = 15 * SECOND_MS;
+
+async function renewOwn({ storage, board }: Services, now: number): Promise<void> {
+  const ids = board.runningIds;
+  if (ids.length === 0) return;
+  await storage.write(trx =>
+    trx
+      .updateTable('requests')
+      .set({ leaseUntil: now + LEASE_MS })
+      .where('id', 'in', ids)
+      .where('leaseUntil', '<', now + (LEASE_MS * 2) / 3)
+      .execute()
+  );
+}
 
 /** Renews the leases of the requests that run here, and fails those that a dead process left. */
-export async function sweepLeases({ storage, board, clock, log }: Services): Promise<void> {
+export async function sweepLeases(services: Services): Promise<void> {
+  const { storage, settings, board, clock, log } = services;
   const now = clock.now();
-  const ours = board.runningIds;
-  if (ours.length > 0) {
-    await storage.write(trx =>
-      trx
-        .updateTable('requests')
-        .set({ leaseUntil: now + LEASE_MS })
-        .where('id', 'in', ours)
-        .where('status', '=', 'running')
-        .execute()
-    );
-  }
+  await renewOwn(services, now);
 
-  const lapsed = await storage.db
+  const overdue = await storage.db
     .selectFrom('requests')
     .select(['id', 'userId'])
-    .where('leaseUntil', '<=', now)
+    .where('leaseUntil', 'is not', null)
+    .where(eb => eb('leaseUntil', '<=', now).or('createdAt', '<', now - settings.ASIDE_DEADLINE_MS))
     .execute();
-  for (const { id, userId } of lapsed) {
-    await storage.write(async trx => {
+  for (const { id, userId } of overdue) {
+    if (board.isRunningHere(id, userId)) continue;
+    const isFailed = await storage.write(async trx => {
       const user = await tryLockUser(trx, userId);
-      if (user) await settle(trx, user, id, UNAVAILABLE, now);
+      return user && settle(trx, user, id, UNAVAILABLE, now);
     });
+    if (!isFailed) continue;
     board.end(id);
     log.warn({ id }, 'Failed a request that its process had abandoned');
   }

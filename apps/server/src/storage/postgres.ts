@@ -2,6 +2,7 @@ import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Log } from '../log';
 import { migrate } from './migrate';
+import { dump } from './postgres-dump';
 import { openSignals } from './postgres-signals';
 import type { Db, Tables } from './schema';
 import type { Storage } from './storage';
@@ -29,6 +30,7 @@ export async function openPostgres(connectionString: string, log: Log): Promise<
     // PostgreSQL shows a commit only after syncing it, and autovacuum reclaims deleted rows.
     synced: async () => undefined,
     scrub: async () => true,
+    snapshot: folder => dump(db, connectionString, folder),
     signals,
     async close() {
       await signals.close();

@@ -1,6 +1,7 @@
 import { open } from 'node:fs/promises';
+import { join } from 'node:path';
 import Database from 'better-sqlite3';
-import { Kysely, SqliteDialect, type SqliteDatabase, type SqliteStatement } from 'kysely';
+import { Kysely, sql, SqliteDialect, type SqliteDatabase, type SqliteStatement } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { migrate } from './migrate';
 import type { Db, Tables } from './schema';
@@ -15,12 +16,12 @@ function withCachedStatements(sqlite: Database.Database): SqliteDatabase {
   const statements = new LRUCache<string, SqliteStatement>({
     max: 500,
     // A plain `begin` fails at its first write if another process, such as a command, has written.
-    memoMethod: sql => sqlite.prepare(sql === 'begin' ? 'begin immediate' : sql),
+    memoMethod: text => sqlite.prepare(text === 'begin' ? 'begin immediate' : text),
   });
   return {
-    prepare(sql) {
+    prepare(text) {
       // SQLite has rolled back by itself after a full disk, and a second error would hide that one.
-      return statements.memo(sql === 'rollback' && !sqlite.inTransaction ? 'select 1' : sql);
+      return statements.memo(text === 'rollback' && !sqlite.inTransaction ? 'select 1' : text);
     },
     close: () => void sqlite.close(),
   };
@@ -62,6 +63,14 @@ export async function openSqlite(path: string): Promise<Storage> {
           sqlite.pragma(`busy_timeout = ${BUSY_MS}`);
         }
       }),
+    async snapshot(folder) {
+      const copyPath = join(folder, SQLITE_FILE);
+      await sql`vacuum into ${copyPath}`.execute(db);
+      const copy = new Database(copyPath, { readonly: true });
+      const keys = copy.prepare<[], string>('select key from media').pluck().all();
+      copy.close();
+      return keys;
+    },
     // One process serves a SQLite database, so there is nobody to tell.
     signals: { send: () => undefined, listen: () => undefined },
     async close() {

@@ -15,6 +15,8 @@ export interface Storage {
   synced(): Promise<void>;
   /** Drops the engine's spare copies of deleted rows. False means that it must be tried again. */
   scrub(): Promise<boolean>;
+  /** Copies the live database into a folder, and gives the keys of the media that the copy names. */
+  snapshot(folder: string): Promise<string[]>;
   signals: Signals;
   close(): Promise<void>;
 }

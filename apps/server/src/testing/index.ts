@@ -1,5 +1,6 @@
 export { createCall, createUser, type Call, type Reply, type TestUser } from './client';
 export { folderBytes } from './folder-bytes';
+export { plainJpeg } from './jpeg';
 export { providerEnv } from './provider-env';
 export { COMMAND, startServerProcess, type ServerProcess } from './server-process';
 export { startTestServer, type TestServer, type TestServerOptions } from './test-server';

@@ -1,0 +1,55 @@
+import fc from 'fast-check';
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { Draft } from './draft';
+import { fitInNotice } from './notices';
+
+beforeEach(() => void vi.useFakeTimers());
+afterEach(() => void vi.useRealTimers());
+
+test('the first words are announced at once, and later ones within 100 ms', () => {
+  const announce = vi.fn();
+  const draft = new Draft(announce);
+  draft.append('One');
+  draft.append(' two');
+  draft.append(' three');
+  expect(announce).toHaveBeenCalledTimes(1);
+  expect(draft.hasNews(3)).toBe(false);
+  vi.advanceTimersByTime(100);
+  expect(announce).toHaveBeenCalledTimes(2);
+  expect(draft.since(3)).toEqual({ cursor: 13, from: 3, text: ' two three' });
+});
+
+test('a reader that polls at any moments, through notices, ends with the same text', () => {
+  const words = fc.oneof(fc.string({ unit: 'binary' }), fc.constant('😀\u0001'.repeat(700)));
+  const step = fc.oneof(
+    words.map(append => ({ append })),
+    fc.constant('clear'),
+    fc.constant('poll')
+  );
+  fc.assert(
+    fc.property(fc.array(step), steps => {
+      const draft = new Draft(() => {});
+      let written = '';
+      let read = '';
+      let after = 0;
+      function poll() {
+        const whole = draft.since(after);
+        if (!whole || whole.cursor === after) return false;
+        const update = fitInNotice(whole);
+        expect(Buffer.byteLength(JSON.stringify(update))).toBeLessThan(7800);
+        read = read.slice(0, update.from) + update.text;
+        after = update.cursor;
+        expect(read.isWellFormed()).toBe(true);
+        return true;
+      }
+      for (const next of steps) {
+        if (next === 'poll') poll();
+        else if (next === 'clear') draft.clear();
+        else draft.append(next.append);
+        written = next === 'clear' ? '' : written + (next.append ?? '');
+      }
+      while (poll());
+      expect(read).toBe(written);
+    })
+  );
+});

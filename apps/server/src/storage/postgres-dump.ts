@@ -1,0 +1,41 @@
+import { execFile } from 'node:child_process';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { sql } from 'kysely';
+import { SetupError } from '../settings/settings';
+import type { Db } from './schema';
+
+export const DUMP_FILE = 'aside.dump';
+
+/** Runs pg_dump, and lists the media, on one and the same snapshot. */
+export function dump(db: Db, connectionString: string, folder: string): Promise<string[]> {
+  // Anyone on the machine can read a program's arguments.
+  const url = new URL(connectionString);
+  const env = {
+    ...process.env,
+    PGPASSWORD: decodeURIComponent(url.password) || process.env.PGPASSWORD,
+  };
+  url.password = '';
+
+  return db
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .execute(async trx => {
+      const { id } = await trx
+        .selectNoFrom(sql<string>`pg_export_snapshot()`.as('id'))
+        .executeTakeFirstOrThrow();
+      const args = [
+        '--format=custom',
+        `--snapshot=${id}`,
+        `--file=${join(folder, DUMP_FILE)}`,
+        `--dbname=${url.href}`,
+      ];
+      await promisify(execFile)('pg_dump', args, { env }).catch((error: Error) => {
+        throw new SetupError(
+          `A backup of ASIDE_DATABASE_URL needs a working pg_dump: ${error.message}`
+        );
+      });
+      const media = await trx.selectFrom('media').select('key').execute();
+      return media.map(row => row.key);
+    });
+}
