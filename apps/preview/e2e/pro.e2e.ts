@@ -1,0 +1,160 @@
+import { DAY_MS, HOUR_MS } from '@aside/contract';
+import type { TestServer } from '@aside/server/testing';
+import sharp from 'sharp';
+import { expect } from 'vitest';
+import { button, eventually, test, violations, type PreviewPage } from './harness';
+import { changeSubscription, openLink, openUpgrade, subscribe } from './app-steps';
+
+async function spendQuota(server: TestServer, preview: PreviewPage, agoMs: number) {
+  const { userId } = await preview.session();
+  await server.setQuota(userId, { used: 50, windowStart: server.clock.now() - agoMs });
+  await preview.reopenExtension();
+  await preview.extension.getByText('Daily limit reached').waitFor();
+}
+
+test("Upgrade shows the server's offer and its terms, and counts one view", async ({
+  serve,
+  visit,
+}) => {
+  const server = await serve({ env: { ASIDE_PRO_PRICE: '€7,99' } });
+  const preview = await visit(server.url);
+  const { app, page } = preview;
+  await openUpgrade(preview);
+
+  await app.getByText('€7,99 a month').waitFor();
+  await app.getByText('Renews monthly until you cancel.').waitFor();
+  await app.getByText(/^Unlimited image generation/).waitFor();
+  expect(await violations(page)).toEqual([]);
+  for (const name of ['Terms', 'Privacy']) {
+    const [tab] = await Promise.all([
+      page.context().waitForEvent('page'),
+      app.getByRole('link', { name, exact: true }).click(),
+    ]);
+    await tab.waitForURL(`${server.url}/${name.toLowerCase()}`);
+    await tab.close();
+  }
+  const events = server.services.storage.db.selectFrom('usageEvents').select('type');
+  await eventually(() => events.execute()).toEqual([{ type: 'upgrade_view' }]);
+});
+
+test('each way that a checkout can end says so, and leaves the next try open', async ({
+  preview,
+}) => {
+  const { app, page } = preview;
+  await openUpgrade(preview);
+  await button(app, 'Restore purchase').click();
+  await app.getByText('No active subscription found').waitFor();
+
+  for (const [choice, notice] of [
+    ['Cancel', 'Purchase cancelled'],
+    ['Decline the payment', 'The purchase did not go through'],
+    ['Leave pending', 'Waiting for approval'],
+  ] as const) {
+    await button(app, 'Subscribe').click();
+    await preview.checkout(choice);
+    await app.getByText(notice, { exact: true }).waitFor();
+    expect((await preview.me()).plan).toBe('free');
+  }
+
+  await button(page, 'Approve').click();
+  await app.getByText('You’re on Pro').waitFor();
+  await button(app, 'Done').click();
+  await button(app, 'Manage subscription').waitFor();
+  expect(await button(app, /^Upgrade to Pro/).count()).toBe(0);
+});
+
+test('a payment made as the connection drops becomes Pro by itself', async ({ preview }) => {
+  const { app, page } = preview;
+  await openUpgrade(preview);
+  await button(app, 'Subscribe').click();
+  await page.context().setOffline(true);
+  await preview.checkout('Pay');
+
+  await app.getByText('Your purchase is safe').waitFor();
+  expect(await button(app, 'Subscribe').count()).toBe(0);
+
+  await page.context().setOffline(false);
+  await app.getByText('You’re on Pro').waitFor();
+});
+
+test('nothing is sold through a store that the server cannot check', async ({ preview }) => {
+  await preview.page.route('**/billing/offer', async route => {
+    const offer = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...offer, stores: ['apple'] } });
+  });
+  await openLink(preview, 'aside://upgrade');
+  await preview.app.getByText(/^Pro is not on sale/).waitFor();
+  expect(await button(preview.app, 'Subscribe').count()).toBe(0);
+});
+
+test('the prompt and its photo survive the trip to Upgrade', async ({ server, preview }) => {
+  const { extension, app } = preview;
+  await spendQuota(server, preview, 2 * HOUR_MS);
+  await preview.type('what plant is this?');
+  const fern = sharp({ create: { width: 64, height: 48, channels: 3, background: 'green' } });
+  await preview.attachPhoto(await fern.jpeg().toBuffer());
+
+  await button(extension, 'See plans').click();
+  await app.getByText('Free requests return in 22 h.').waitFor();
+  await button(app, 'Subscribe').click();
+  await preview.checkout('Pay');
+  await app.getByText('You’re on Pro').waitFor();
+  await preview.backToChat();
+  // A phone often ends the extension's process while the app is in front.
+  await preview.reopenExtension();
+
+  await extension.getByText('Pro', { exact: true }).waitFor();
+  await preview.submit();
+  await eventually(() => preview.history()).toMatchObject([
+    { prompt: 'what plant is this?', kind: 'vision', status: 'done' },
+  ]);
+});
+
+test('the limit lifts by itself when the window ends', async ({ server, preview }) => {
+  const { extension, page } = preview;
+  await page.clock.install();
+  await spendQuota(server, preview, DAY_MS - HOUR_MS);
+
+  server.clock.advance(HOUR_MS);
+  await page.clock.fastForward(HOUR_MS);
+
+  await extension.getByText('50 left today').waitFor();
+  expect(await extension.getByText('Daily limit reached').count()).toBe(0);
+});
+
+test('a subscriber whose session is refused is a new user, and still Pro', async ({ preview }) => {
+  await subscribe(preview);
+  const before = await preview.session();
+  await preview.api('DELETE', '/me');
+  await preview.backToChat();
+
+  await eventually(async () => (await preview.session()).userId).not.toBe(before.userId);
+  await eventually(async () => (await preview.me()).plan).toBe('pro');
+  await preview.extension.getByText('Pro', { exact: true }).waitFor();
+});
+
+test('Account says when Pro renews, ends or needs a payment', async ({ server, preview }) => {
+  const { app, page } = preview;
+  async function showAfter(change: object) {
+    await changeSubscription(server, change);
+    await app.getByRole('tab', { name: 'History' }).click();
+    await app.getByRole('tab', { name: 'Account' }).click();
+  }
+  await subscribe(preview);
+  await app.getByText('Renews on').waitFor();
+  await button(app, 'Manage subscription').click();
+  await button(page.getByRole('dialog', { name: 'Test subscription' }), 'Done').click();
+
+  await showAfter({ autoRenew: 0 });
+  await app.getByText('Ends on').waitFor();
+
+  await showAfter({ status: 'past_due', store: 'google', periodEnd: Date.now() - DAY_MS });
+  await app.getByText(/^Update your payment method before .* to keep Pro\.$/).waitFor();
+  expect(await preview.linkOpenedBy(() => button(app, 'Manage subscription').click())).toBe(
+    'https://play.google.com/store/account/subscriptions'
+  );
+
+  await showAfter({ periodEnd: Date.now() - 4 * DAY_MS });
+  await app.getByText(/^Pro is paused\./).waitFor();
+  await app.getByText('Free', { exact: true }).waitFor();
+});
