@@ -4,9 +4,9 @@ import { shrinkPhoto } from '../photos/shrink';
 import { createFullScreenHost } from './full-screen-host';
 import type { HostEvent, Outgoing } from './types';
 
-/** Not every chat draws a link's preview, so its words go along. */
+/** Not every chat draws a link's preview, so its words go along. A line break could send it. */
 function messageOf({ card }: Outgoing): string {
-  return `${card.preview} ${card.url}`.trim();
+  return `${card.preview} ${card.url}`;
 }
 
 async function passOnHandover(emit: (event: HostEvent) => void): Promise<void> {

@@ -1,4 +1,4 @@
-import { APP_NAME, sourceCountLabel, type Card } from '@aside/contract';
+import { sourceCountLabel, type Card } from '@aside/contract';
 import Messages, { type MessagesEvent } from '../../specs/NativeMessagesIOS';
 import { sharedStore } from '../key-value';
 import { downloadOutgoing } from './download';
@@ -55,7 +55,7 @@ export function createMessagesHost(): ChatHost {
     await Messages.insertCard(
       card.url,
       imageUri,
-      card.preview || APP_NAME,
+      card.preview,
       card.modelLabel,
       sourceCountLabel(card.sourceCount)
     );
