@@ -141,6 +141,15 @@ describe('sending', () => {
     );
   });
 
+  it('names no sources on the card of an image', async () => {
+    const ui = await launchExpanded();
+    await press(ui, /^Model:/);
+    await press(ui, /^GPT Image/, 'radio');
+    await ask(ui, 'a cat surfing');
+    await press(ui, 'Send to chat');
+    await ui.waitFor(() => expect(phone.messages.insertCard.mock.calls[0]?.[4]).toBe(''));
+  });
+
   it('keeps the answer and offers Retry when Messages refuses the card', async () => {
     phone.messages.insertCard.mockRejectedValueOnce(new Error('No conversation is open.'));
     const ui = await launchExpanded();

@@ -1,4 +1,4 @@
-import { sourceCountLabel, type Card } from '@aside/contract';
+import { isImageModel, sourceCountLabel, type Card } from '@aside/contract';
 import Messages, { type MessagesEvent } from '../../specs/NativeMessagesIOS';
 import { sharedStore } from '../key-value';
 import { downloadOutgoing } from './download';
@@ -57,7 +57,7 @@ export function createMessagesHost(): ChatHost {
       imageUri,
       card.preview,
       card.modelLabel,
-      sourceCountLabel(card.sourceCount)
+      isImageModel(card.model) ? '' : sourceCountLabel(card.sourceCount)
     );
   }
 
