@@ -6,6 +6,7 @@ const TYPESCRIPT_PROJECTS = [
   '.',
   'apps/mobile',
   'apps/mobile/checks',
+  'apps/mobile/jest',
   'apps/preview',
   'apps/server',
   'packages/contract',
@@ -37,7 +38,7 @@ const TASKS = {
     build();
     installBrowser();
     vitest('unit');
-    run(resolve('apps/mobile/node_modules/.bin/jest'), ['--rootDir', 'apps/mobile']);
+    run(resolve('apps/mobile/node_modules/.bin/jest'), ['--config', 'apps/mobile/jest.config.js']);
     vitest('browser');
   },
   vitest() {

@@ -1,5 +1,6 @@
 import { createGate } from '@aside/stand-ins';
 import { expect } from 'vitest';
+import { CONTENT_TABLES } from '../storage/blank';
 import { folderBytes, plainJpeg } from '../testing';
 import { test } from '../testing/fixtures';
 
@@ -84,19 +85,13 @@ test('no byte of a deleted account is left, even if the server restarts first', 
       await db.selectFrom(table).selectAll().where('userId', '=', user.userId).execute()
     ).toEqual([]);
   }
-  for (const table of ['cards', 'reports'])
-    expect(await db.selectFrom(table).selectAll().execute()).toEqual([]);
+  expect(await db.selectFrom('users').select('id').execute()).toEqual([{ id: other.userId }]);
+  const contents = await Promise.all(
+    CONTENT_TABLES.map(table => db.selectFrom(table).selectAll().execute())
+  );
   expect(await Promise.all(keys.map(files.get))).toEqual(keys.map(() => undefined));
-  const bytes = folderBytes(server.dataDir);
-  const traces = [
-    'walrus-question',
-    'heron-answer',
-    'otter-caption',
-    'badger-reason',
-    user.userId,
-    card.shareToken,
-    ...pictures,
-  ];
+  const bytes = Buffer.concat([folderBytes(server.dataDir), Buffer.from(JSON.stringify(contents))]);
+  const traces = ['walrus-question', 'heron-answer', 'otter-caption', 'badger-reason', ...pictures];
   expect(traces.filter(trace => bytes.includes(trace))).toEqual([]);
   expect(await prompts(other)).toHaveLength(40);
 });

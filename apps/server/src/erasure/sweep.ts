@@ -1,6 +1,7 @@
 import { expireMedia } from '../media/media';
 import type { Services } from '../services';
 import { changeUser } from '../sessions/users';
+import { blank, CONTENT_TABLES } from '../storage/blank';
 import type { Db } from '../storage/schema';
 
 /** Small enough that no other request waits long for the database. */
@@ -9,6 +10,7 @@ const BATCH = 100;
 /** Their cards and reports go with them. */
 export async function eraseRequests(trx: Db, ids: string[]): Promise<void> {
   await expireMedia(trx, 'requestId', ids);
+  for (const table of CONTENT_TABLES) await blank(trx, table, 'requestId', ids);
   await trx.deleteFrom('requests').where('id', 'in', ids).execute();
 }
 
@@ -23,6 +25,7 @@ async function eraseAccountBatch(trx: Db, userId: string): Promise<void> {
     .where('id', 'in', events)
     .executeTakeFirstOrThrow();
   if (numDeletedRows > 0) return;
+  await blank(trx, 'reports', 'reporterId', [userId]);
   await expireMedia(trx, 'userId', [userId]);
   await trx.deleteFrom('users').where('id', '=', userId).execute();
 }

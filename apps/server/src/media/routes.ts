@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { spend } from '../http/allowance';
 import { ApiError } from '../http/api-error';
 import { createRoutes, ERRORS, JPEG, json, type Routes } from '../http/routes';
+import { findRequest } from '../requests/queries';
 import type { Services } from '../services';
 import { signedIn } from '../sessions/signed-in';
 import { cleanUpload } from './jpeg';
@@ -13,6 +14,12 @@ import { isSigned } from './signed-url';
 export function mediaRoutes(services: Services): Routes {
   const { storage, settings, files, clock } = services;
   const routes = createRoutes();
+
+  async function isUndeleted(key: string): Promise<boolean> {
+    const media = await findMedia(storage.db, key, clock.now());
+    if (!media?.requestId) return false;
+    return (await findRequest(storage.db, media.userId, media.requestId)) !== undefined;
+  }
 
   routes.openapi(
     {
@@ -52,8 +59,7 @@ export function mediaRoutes(services: Services): Routes {
     async c => {
       const { key } = c.req.valid('param');
       const isAllowed = isSigned(services, key, c.req.valid('query'));
-      const bytes =
-        isAllowed && (await findMedia(storage.db, key, clock.now())) && (await files.get(key));
+      const bytes = isAllowed && (await isUndeleted(key)) && (await files.get(key));
       if (!bytes)
         throw new ApiError('not_found', 'This image does not exist, or its link has expired.');
       return c.body(bytes, 200, {

@@ -6,6 +6,7 @@ import {
   type ModelInfo,
   type NewRequest,
 } from '@aside/contract';
+import type { Insertable } from 'kysely';
 import { v7 as uuid } from 'uuid';
 import { readEntitlement } from '../billing/entitlement';
 import { spend } from '../http/allowance';
@@ -13,12 +14,26 @@ import { ApiError, unavailable } from '../http/api-error';
 import { findMedia, keepMedia } from '../media/media';
 import { refusalOf } from '../quota/quota';
 import type { Services } from '../services';
-import { changeUser, lockUser } from '../sessions/users';
-import { flag, type Db, type RequestRow, type UserRow } from '../storage/schema';
+import { lockUser, saveUser } from '../sessions/users';
+import { prepare } from '../storage/prepare';
+import { flag, type Db, type RequestFacts, type RequestRow, type UserRow } from '../storage/schema';
 import { readFollowUp } from './follow-up';
 import { LEASE_MS } from './leases';
 import { findRequest, noSuchRequest, runningIdsOf, type ListedRequest } from './queries';
 import { runRequest, type Job } from './run';
+import { NO_RESULT } from './settle';
+
+const insertRequest = prepare((db, facts: Insertable<RequestFacts>) =>
+  db
+    .insertInto('requests')
+    .values(facts)
+    .onConflict(conflict => conflict.column('id').doNothing())
+    .returning('id')
+);
+
+const insertQuestion = prepare((db, { id, prompt, caption }: RequestRow) =>
+  db.insertInto('questions').values({ requestId: id, prompt, caption })
+);
 
 function availableModel({ models }: Services, id: NewRequest['model']): ModelInfo {
   const model = models.list().find(listed => listed.id === id);
@@ -74,7 +89,7 @@ async function reserve(
   const isImage = isImageModel(model.id);
   const location = input.location && !isImage ? roundLocation(input.location) : undefined;
   const caption = (isImage && input.caption) || null;
-  const row: RequestRow = {
+  const facts = {
     id,
     userId: user.id,
     seq: user.lastSeq + 1,
@@ -82,43 +97,30 @@ async function reserve(
     modelLabel: model.label,
     demo: flag(services.settings.isDemo),
     kind: requestKind(model.id, photoKey !== null),
-    prompt: input.prompt,
-    caption,
     captionPosition: caption === null ? null : (input.captionPosition ?? 'bottom'),
     inputImageKey: input.inputImageKey ?? null,
     followUpCard: input.followUpCard ?? null,
     followUpRequest: input.followUpRequest ?? null,
     usedLocation: flag(location !== undefined),
     status: 'running',
-    errorCode: null,
     createdAt: now,
-    finishedAt: null,
     leaseUntil: now + LEASE_MS,
-    text: null,
-    sources: null,
-    imageKey: null,
-    thumbnailKey: null,
-    imageWidth: null,
-    imageHeight: null,
-    tokensIn: null,
-    tokensOut: null,
+  } as const;
+  const row: RequestRow = {
+    ...facts,
+    ...NO_RESULT,
+    finishedAt: null,
+    prompt: input.prompt,
+    caption,
   };
   await keepPhoto(trx, row);
   await checkQuota(services, trx, user, now);
-  if (!(await insertRequest(trx, row))) throw noSuchRequest();
+  // No row means that the id is someone else's.
+  if ((await insertRequest(trx, facts)).length === 0) throw noSuchRequest();
+  await insertQuestion(trx, row);
   const timezone = input.timezone ?? user.timezone;
-  await changeUser(trx, user.id, { lastSeq: row.seq, timezone });
+  await saveUser(trx, { ...user, lastSeq: row.seq, timezone });
   return { row, context, photoKey, location, timezone };
-}
-
-/** False if the id is someone else's. */
-async function insertRequest(trx: Db, row: RequestRow): Promise<boolean> {
-  const { numInsertedOrUpdatedRows } = await trx
-    .insertInto('requests')
-    .values(row)
-    .onConflict(conflict => conflict.column('id').doNothing())
-    .executeTakeFirstOrThrow();
-  return numInsertedOrUpdatedRows === 1n;
 }
 
 /** Starts a request at once. A repeat of an id gives the first request, and starts nothing. */

@@ -3,7 +3,7 @@ import type { Turn } from '@aside/models';
 import { ApiError } from '../http/api-error';
 import type { Db, RequestRow } from '../storage/schema';
 import { sourcesOf } from './describe';
-import { findRequest, noSuchRequest, undeletedRequests } from './queries';
+import { findRequest, noSuchRequest, wholeRequests } from './queries';
 
 const MAX_TURNS = 4;
 const MAX_ANSWER_CHARACTERS = 6000;
@@ -25,10 +25,9 @@ async function findEarlier(
 ): Promise<RequestRow | undefined> {
   if (followUpRequest) return findRequest(db, userId, followUpRequest);
   if (!followUpCard) return undefined;
-  const row = await undeletedRequests(db)
+  const row = await wholeRequests(db)
     .innerJoin('cards', 'cards.requestId', 'requests.id')
     .where('cards.shareToken', '=', followUpCard)
-    .selectAll('requests')
     .select('cards.imageKey as shownKey')
     .executeTakeFirst();
   return row && { ...row, imageKey: row.shownKey };

@@ -1,5 +1,6 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { ApiError } from '../http/api-error';
+import { prepare } from '../storage/prepare';
 import type { Db, RequestRow, Tables } from '../storage/schema';
 
 export interface ListedRequest extends RequestRow {
@@ -7,23 +8,32 @@ export interface ListedRequest extends RequestRow {
   shareTokens: string | null;
 }
 
+type RequestQuery<Row> = SelectQueryBuilder<
+  Tables,
+  'requests' | 'users' | 'questions' | 'responses',
+  Row
+>;
+
 /** Clear all only moves `clearedSeq`, so every read of a request or a card must start here. */
-export function undeletedRequests(
-  db: Db
-): SelectQueryBuilder<Tables, 'requests' | 'users', object> {
+export function undeletedRequests(db: Db): RequestQuery<object> {
+  // Every request has its question, but both engines skip a left join whose columns nobody reads.
   return db
     .selectFrom('requests')
     .innerJoin('users', 'users.id', 'requests.userId')
-    .whereRef('requests.seq', '>', 'users.clearedSeq');
+    .leftJoin('questions', 'questions.requestId', 'requests.id')
+    .leftJoin('responses', 'responses.requestId', 'requests.id')
+    .whereRef('requests.seq', '>', 'users.clearedSeq') as unknown as RequestQuery<object>;
 }
 
-export function requestsOf(
-  db: Db,
-  userId: string
-): SelectQueryBuilder<Tables, 'requests' | 'users', ListedRequest> {
+export function wholeRequests(db: Db): RequestQuery<RequestRow> {
   return undeletedRequests(db)
-    .where('requests.userId', '=', userId)
     .selectAll('requests')
+    .select(['prompt', 'caption', 'text', 'sources']);
+}
+
+export function requestsOf(db: Db, userId: string): RequestQuery<ListedRequest> {
+  return wholeRequests(db)
+    .where('requests.userId', '=', userId)
     .select(eb =>
       eb
         .selectFrom('cards')
@@ -33,12 +43,16 @@ export function requestsOf(
     );
 }
 
-export function findRequest(
+const selectRequest = prepare((db, { userId, id }: { userId: string; id: string }) =>
+  requestsOf(db, userId).where('requests.id', '=', id)
+);
+
+export async function findRequest(
   db: Db,
   userId: string,
   id: string
 ): Promise<ListedRequest | undefined> {
-  return requestsOf(db, userId).where('requests.id', '=', id).executeTakeFirst();
+  return (await selectRequest(db, { userId, id }))[0];
 }
 
 export function noSuchRequest(): ApiError {
@@ -52,12 +66,14 @@ export async function readRequest(db: Db, userId: string, id: string): Promise<L
   return request;
 }
 
-export async function runningIdsOf(db: Db, userId: string): Promise<string[]> {
-  const rows = await db
+const selectRunning = prepare((db, { userId }: { userId: string }) =>
+  db
     .selectFrom('requests')
     .select('id')
     .where('userId', '=', userId)
     .where('leaseUntil', 'is not', null)
-    .execute();
-  return rows.map(row => row.id);
+);
+
+export async function runningIdsOf(db: Db, userId: string): Promise<string[]> {
+  return (await selectRunning(db, { userId })).map(row => row.id);
 }

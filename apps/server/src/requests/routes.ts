@@ -14,16 +14,12 @@ import { lockUser } from '../sessions/users';
 import { acceptRequest } from './accept';
 import { describeRequest } from './describe';
 import { createPoller } from './poll';
-import { noSuchRequest, readRequest, requestsOf } from './queries';
+import { readRequest, requestsOf } from './queries';
 import { settle } from './settle';
 
 /** An id of the wrong shape names no request, like any other unknown id. */
 export const requestParams = z.object({
-  id: requestIdField
-    .catch(() => {
-      throw noSuchRequest();
-    })
-    .meta({ type: 'string', format: 'uuid' }),
+  id: z.string().transform(id => requestIdField.safeParse(id).data ?? ''),
 });
 
 const cursor = z.coerce.number().int().min(0);

@@ -1,27 +1,44 @@
 import type { FailureCode } from '@aside/contract';
 import { countEnding } from '../quota/quota';
-import { changeUser } from '../sessions/users';
-import type { Db, RequestRow, UserRow } from '../storage/schema';
+import { saveUser } from '../sessions/users';
+import { prepare } from '../storage/prepare';
+import type { Db, RequestFacts, RequestRow, Tables, UserRow } from '../storage/schema';
 import { recordUsage } from '../usage/events';
 
-type Response = Pick<
-  RequestRow,
-  | 'text'
-  | 'sources'
-  | 'imageKey'
-  | 'thumbnailKey'
-  | 'imageWidth'
-  | 'imageHeight'
-  | 'tokensIn'
-  | 'tokensOut'
->;
+/** What a request lacks until it ends. */
+export const NO_RESULT = {
+  errorCode: null,
+  text: null,
+  sources: null,
+  imageKey: null,
+  thumbnailKey: null,
+  imageWidth: null,
+  imageHeight: null,
+  tokensIn: null,
+  tokensOut: null,
+};
 
 export type Ending =
-  | ({ status: 'done' } & Partial<Response>)
+  | ({ status: 'done' } & Partial<Pick<RequestRow, keyof typeof NO_RESULT>>)
   | { status: 'failed'; errorCode: FailureCode }
   | { status: 'cancelled' };
 
 export const UNAVAILABLE: Ending = { status: 'failed', errorCode: 'provider_unavailable' };
+
+const endRequest = prepare(
+  (db, { id, userId, ...change }: Partial<RequestFacts> & Pick<RequestFacts, 'id' | 'userId'>) =>
+    db
+      .updateTable('requests')
+      .set(change)
+      .where('id', '=', id)
+      .where('userId', '=', userId)
+      .where('status', '=', 'running')
+      .returning(['model', 'status', 'tokensIn', 'tokensOut'])
+);
+
+const insertResponse = prepare((db, row: Tables['responses']) =>
+  db.insertInto('responses').values(row)
+);
 
 /**
  * The one way out of `running`: it frees the reserved unit, and counts it if the request is done.
@@ -34,18 +51,17 @@ export async function settle(
   ending: Ending,
   now: number
 ): Promise<boolean> {
-  const ended = await trx
-    .updateTable('requests')
-    .set({ ...ending, finishedAt: now, leaseUntil: null })
-    .where('id', '=', id)
-    .where('userId', '=', user.id)
-    .where('status', '=', 'running')
-    .returning(['model', 'status', 'tokensIn', 'tokensOut'])
-    .executeTakeFirst();
+  const { text, sources, ...facts } = { ...NO_RESULT, ...ending };
+  const [ended] = await endRequest(trx, {
+    ...facts,
+    id,
+    userId: user.id,
+    finishedAt: now,
+    leaseUntil: null,
+  });
   if (!ended) return false;
-  const counts = countEnding(user, ending.status === 'done', now);
-  Object.assign(user, counts);
-  await changeUser(trx, user.id, counts);
+  if (text !== null) await insertResponse(trx, { requestId: id, text, sources });
+  await saveUser(trx, Object.assign(user, countEnding(user, ending.status === 'done', now)));
   await recordUsage(trx, { ...ended, userId: user.id, type: 'request', at: now });
   return true;
 }

@@ -1,5 +1,6 @@
 import { v4 as uuid } from 'uuid';
 import { ApiError } from '../http/api-error';
+import { prepare } from '../storage/prepare';
 import type { Db, UserRow } from '../storage/schema';
 
 export function unauthorized(): ApiError {
@@ -25,14 +26,27 @@ export function newUser(tokenHash: string, timezone: string, now: number): UserR
   };
 }
 
-export function findUserByToken(db: Db, tokenHash: string): Promise<UserRow | undefined> {
-  return db.selectFrom('users').selectAll().where('tokenHash', '=', tokenHash).executeTakeFirst();
+const selectByToken = prepare((db, { tokenHash }: { tokenHash: string }) =>
+  db.selectFrom('users').selectAll().where('tokenHash', '=', tokenHash)
+);
+
+export async function findUserByToken(db: Db, tokenHash: string): Promise<UserRow | undefined> {
+  return (await selectByToken(db, { tokenHash }))[0];
 }
+
+// An update is the row lock that both engines have.
+const touch = prepare((db, { id }: { id: string }) =>
+  db
+    .updateTable('users')
+    .set(eb => ({ used: eb.ref('used') }))
+    .where('id', '=', id)
+    .where('tokenHash', 'is not', null)
+    .returningAll()
+);
 
 /**
  * Reads a user and holds their row until the transaction ends. Every change to a user's data
- * starts here, so that such changes run one at a time and cannot deadlock. An update is the row
- * lock that both engines have.
+ * starts here, so that such changes run one at a time and cannot deadlock.
  */
 export async function lockUser(trx: Db, id: string): Promise<UserRow> {
   const user = await tryLockUser(trx, id);
@@ -41,15 +55,18 @@ export async function lockUser(trx: Db, id: string): Promise<UserRow> {
 }
 
 /** Undefined if the account has been deleted. */
-export function tryLockUser(trx: Db, id: string): Promise<UserRow | undefined> {
-  return trx
-    .updateTable('users')
-    .set(eb => ({ used: eb.ref('used') }))
-    .where('id', '=', id)
-    .where('tokenHash', 'is not', null)
-    .returningAll()
-    .executeTakeFirst();
+export async function tryLockUser(trx: Db, id: string): Promise<UserRow | undefined> {
+  return (await touch(trx, { id }))[0];
 }
+
+/** Stores what every request changes about a locked user. */
+export const saveUser = prepare((db, user: UserRow) => {
+  const { id, timezone, lastSeq, windowStart, used, uncountedStart, uncounted } = user;
+  return db
+    .updateTable('users')
+    .set({ timezone, lastSeq, windowStart, used, uncountedStart, uncounted })
+    .where('id', '=', id);
+});
 
 export async function changeUser(trx: Db, id: string, change: Partial<UserRow>): Promise<void> {
   await trx.updateTable('users').set(change).where('id', '=', id).execute();

@@ -57,10 +57,6 @@ async function createTables({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('imageHeight', 'integer')
     .addColumn('tokensIn', 'integer')
     .addColumn('tokensOut', 'integer')
-    .addColumn('caption', 'text')
-    .addColumn('prompt', 'text', required)
-    .addColumn('sources', 'text')
-    .addColumn('text', 'text')
     .execute();
 
   await schema
@@ -71,31 +67,6 @@ async function createTables({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('width', 'integer', required)
     .addColumn('height', 'integer', required)
     .addColumn('expiresAt', 'bigint')
-    .execute();
-
-  await schema
-    .createTable('cards')
-    .addColumn('id', 'text', key)
-    .addColumn('shareToken', 'text', column => column.notNull().unique())
-    .addColumn('requestId', 'text', ownedBy('requests.id'))
-    .addColumn('variant', 'text', required)
-    .addColumn('preview', 'text', required)
-    .addColumn('imageKey', 'text')
-    .addColumn('imageWidth', 'integer')
-    .addColumn('imageHeight', 'integer')
-    .addColumn('thumbnailKey', 'text')
-    .addColumn('createdAt', 'bigint', required)
-    .addUniqueConstraint('cardsByRequest', ['requestId', 'variant'])
-    .execute();
-
-  await schema
-    .createTable('reports')
-    .addColumn('id', 'text', key)
-    .addColumn('requestId', 'text', ownedBy('requests.id'))
-    .addColumn('shareToken', 'text')
-    .addColumn('reporterId', 'text', erasedWith('users.id'))
-    .addColumn('reason', 'text', required)
-    .addColumn('createdAt', 'bigint', required)
     .execute();
 
   await schema
@@ -118,6 +89,50 @@ async function createTables({ schema }: Kysely<unknown>): Promise<void> {
     .execute();
 }
 
+/** Erasing empties these rows, so their columns take null. */
+async function createContentTables({ schema }: Kysely<unknown>): Promise<void> {
+  const oneForEach: Column = column => erasedWith('requests.id')(column).unique();
+
+  await schema
+    .createTable('questions')
+    .addColumn('requestId', 'text', oneForEach)
+    .addColumn('caption', 'text')
+    .addColumn('prompt', 'text')
+    .execute();
+
+  await schema
+    .createTable('responses')
+    .addColumn('requestId', 'text', oneForEach)
+    .addColumn('sources', 'text')
+    .addColumn('text', 'text')
+    .execute();
+
+  await schema
+    .createTable('cards')
+    .addColumn('id', 'text', key)
+    .addColumn('shareToken', 'text', column => column.unique())
+    .addColumn('requestId', 'text', erasedWith('requests.id'))
+    .addColumn('variant', 'text')
+    .addColumn('preview', 'text')
+    .addColumn('imageKey', 'text')
+    .addColumn('imageWidth', 'integer')
+    .addColumn('imageHeight', 'integer')
+    .addColumn('thumbnailKey', 'text')
+    .addColumn('createdAt', 'bigint', required)
+    .addUniqueConstraint('cardsByRequest', ['requestId', 'variant'])
+    .execute();
+
+  await schema
+    .createTable('reports')
+    .addColumn('id', 'text', key)
+    .addColumn('requestId', 'text', erasedWith('requests.id'))
+    .addColumn('shareToken', 'text')
+    .addColumn('reporterId', 'text', erasedWith('users.id'))
+    .addColumn('reason', 'text')
+    .addColumn('createdAt', 'bigint', required)
+    .execute();
+}
+
 /** Name, table, columns, and for a partial index the column that must be set. */
 const INDEXES: [string, string, string[], string?][] = [
   ['usersErasing', 'users', ['erasingSince'], 'erasingSince'],
@@ -135,6 +150,7 @@ const INDEXES: [string, string, string[], string?][] = [
 export const coreMigration: Migration = {
   async up(db: Kysely<unknown>): Promise<void> {
     await createTables(db);
+    await createContentTables(db);
     for (const [name, table, columns, set] of INDEXES) {
       const index = db.schema.createIndex(name).on(table).columns(columns);
       await (set ? index.where(sql.ref(set), 'is not', null) : index).execute();

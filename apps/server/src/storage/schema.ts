@@ -37,8 +37,8 @@ export interface UserRow {
   erasingSince: number | null;
 }
 
-/** A request and, once it is done, its response. Its location has no column on purpose. */
-export interface RequestRow {
+/** A request's location has no column on purpose. */
+export interface RequestFacts {
   id: string;
   userId: string;
   seq: number;
@@ -46,8 +46,6 @@ export interface RequestRow {
   modelLabel: string;
   demo: Flag;
   kind: RequestKind;
-  prompt: string;
-  caption: string | null;
   captionPosition: CaptionPosition | null;
   inputImageKey: string | null;
   followUpCard: string | null;
@@ -59,9 +57,6 @@ export interface RequestRow {
   finishedAt: number | null;
   /** Set while it runs, and renewed by the process that runs it. Holds one unit of quota. */
   leaseUntil: number | null;
-  text: string | null;
-  /** A JSON array of Source. */
-  sources: string | null;
   imageKey: string | null;
   thumbnailKey: string | null;
   imageWidth: number | null;
@@ -69,6 +64,20 @@ export interface RequestRow {
   tokensIn: number | null;
   tokensOut: number | null;
 }
+
+interface Question {
+  prompt: string;
+  caption: string | null;
+}
+
+interface ResponseText {
+  text: string | null;
+  /** A JSON array of Source. */
+  sources: string | null;
+}
+
+/** A request joined with its words, which are stored apart for the reason in `blank.ts`. */
+export interface RequestRow extends RequestFacts, Question, ResponseText {}
 
 export interface MediaRow {
   key: string;
@@ -126,7 +135,9 @@ export interface AllowanceRow {
 
 export interface Tables extends BillingTables {
   users: UserRow;
-  requests: RequestRow;
+  requests: RequestFacts;
+  questions: Question & { requestId: string };
+  responses: ResponseText & { requestId: string };
   media: MediaRow;
   cards: CardRow;
   reports: ReportRow;

@@ -1,0 +1,34 @@
+import type { Db, Tables } from './schema';
+
+/**
+ * The tables that hold what people and models wrote, with the columns that erasing empties.
+ *
+ * Their rows are only ever appended and emptied, never grown or deleted. Either of those can make
+ * SQLite move a neighbouring row to another page and leave its old bytes behind, where
+ * `secure_delete` does not reach. An empty row costs a few bytes, and no query finds it.
+ */
+const CONTENT = {
+  questions: ['requestId', 'prompt', 'caption'],
+  responses: ['requestId', 'text', 'sources'],
+  cards: ['requestId', 'shareToken', 'variant', 'preview', 'imageKey', 'thumbnailKey'],
+  reports: ['requestId', 'shareToken', 'reporterId', 'reason'],
+} as const satisfies { [Table in keyof Tables]?: (keyof Tables[Table])[] };
+
+type ContentTable = keyof typeof CONTENT;
+
+export const CONTENT_TABLES = Object.keys(CONTENT) as ContentTable[];
+
+/** The one way to remove rows from those tables. */
+export async function blank<Table extends ContentTable>(
+  trx: Db,
+  table: Table,
+  by: keyof Tables[Table] & string,
+  values: string[]
+): Promise<void> {
+  const nothing = Object.fromEntries(CONTENT[table].map(column => [column, null]));
+  await trx
+    .updateTable(table as ContentTable)
+    .set(nothing)
+    .where(trx.dynamic.ref(by), 'in', values)
+    .execute();
+}

@@ -1,0 +1,26 @@
+import type { Compilable, CompiledQuery, DialectAdapter } from 'kysely';
+import type { Db } from './schema';
+
+function placeholdersFor<Values extends object>(values: Values): Values {
+  return Object.fromEntries(Object.keys(values).map(name => [name, Symbol(name)])) as Values;
+}
+
+/**
+ * A query that is built once and run many times, as building one costs more than running it.
+ * `build` gets a placeholder for each field, which it may only pass on as it is, so every call
+ * must have the same fields.
+ */
+export function prepare<Values extends object, Row>(
+  build: (db: Db, values: Values) => Compilable<Row>
+): (db: Db, values: Values) => Promise<Row[]> {
+  const byEngine = new WeakMap<DialectAdapter, CompiledQuery<Row>>();
+  return async (db, values) => {
+    const executor = db.getExecutor();
+    const query = byEngine.get(executor.adapter) ?? build(db, placeholdersFor(values)).compile();
+    byEngine.set(executor.adapter, query);
+    const parameters = query.parameters.map(value =>
+      typeof value === 'symbol' ? values[value.description as keyof Values] : value
+    );
+    return (await executor.executeQuery<Row>({ ...query, parameters })).rows;
+  };
+}
