@@ -62,6 +62,7 @@ export function createChecks({ storage, settings, clock, log }: Services, stores
     if (!leased) return;
     const outcome = await reconcile(leased).catch((err: unknown) => {
       log.warn({ err, store: leased.store, subscription: id }, 'Store check failed');
+      // A refusal is no outage, so asking again at once would change nothing.
       const schedule =
         err instanceof InvalidReceipt && !leased.mustStopRenewal ? nextCheckAt : retryAt;
       return { checkAt: schedule(leased, clock.now()), failedChecks: leased.failedChecks + 1 };

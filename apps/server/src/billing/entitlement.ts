@@ -1,5 +1,7 @@
 import type { Me, Subscription } from '@aside/contract';
+import { prepare } from '../storage/prepare';
 import type { Db } from '../storage/schema';
+import { isoTime } from '../time';
 import { standingAt, TERMS } from './plan';
 
 export interface Entitlement {
@@ -8,6 +10,15 @@ export interface Entitlement {
   subscription: Subscription | null;
 }
 
+const selectHeld = prepare((db, { userId, isPublic }: { userId: string; isPublic: number }) =>
+  db
+    .selectFrom('subscriptionHolders')
+    .innerJoin('subscriptions', 'id', 'subscriptionId')
+    .select(['store', ...TERMS])
+    .where('userId', '=', userId)
+    .where('isPublic', '=', isPublic)
+);
+
 /** The user's plan, by the subscription that grants longest or else the one that ended last. */
 export async function readEntitlement(
   db: Db,
@@ -15,13 +26,7 @@ export async function readEntitlement(
   now: number,
   isPublic: boolean
 ): Promise<Entitlement> {
-  const rows = await db
-    .selectFrom('subscriptionHolders')
-    .innerJoin('subscriptions', 'id', 'subscriptionId')
-    .select(['store', ...TERMS])
-    .where('userId', '=', userId)
-    .where('isPublic', '=', Number(isPublic))
-    .execute();
+  const rows = await selectHeld(db, { userId, isPublic: Number(isPublic) });
   const [best] = rows
     .map(row => ({ ...row, ...standingAt(row, now) }))
     .sort((a, b) => (b.proUntil ?? 0) - (a.proUntil ?? 0) || b.periodEnd - a.periodEnd);
@@ -33,7 +38,7 @@ export async function readEntitlement(
       store: best.store,
       status: best.status,
       autoRenew: best.autoRenew === 1 && best.status !== 'canceled',
-      currentPeriodEnd: new Date(best.periodEnd).toISOString(),
+      currentPeriodEnd: isoTime(best.periodEnd),
     },
   };
 }

@@ -155,8 +155,9 @@ describe('a Google Play subscription', () => {
     await notify(third.notification());
     await notify(second.expire());
     await notify(first.expire());
+    expect(await buyer.plan()).toBe('pro');
     await pass(DAY_MS);
-    expect([await buyer.plan(), third.isAcknowledged]).toEqual(['pro', true]);
+    expect(third.isAcknowledged).toBe(true);
   });
 });
 
@@ -215,6 +216,17 @@ describe('deleting an account', () => {
     const { body } = await (await newBuyer()).claim(subscription);
     expect(body).toMatchObject({ plan: 'pro', subscription: { autoRenew: false } });
     await notify(subscription.setAutoRenew(true));
+    expect(cancelsOf(subscription)).toHaveLength(1);
+  });
+
+  it('is not forgotten by a check that was already under way', async () => {
+    const buyer = await newBuyer();
+    const subscription = google.subscribe();
+    google.interfere(async call => {
+      if (call.endsWith(`${subscription.token}:acknowledge`)) await buyer.call('DELETE', '/me');
+    });
+    await buyer.claim(subscription);
+    await pass();
     expect(cancelsOf(subscription)).toHaveLength(1);
   });
 
