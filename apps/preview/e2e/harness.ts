@@ -1,15 +1,12 @@
 import { startTestServer, type TestServer, type TestServerOptions } from '@aside/server/testing';
 import type { Browser, BrowserContext, BrowserContextOptions } from 'playwright-core';
 import { test as base, expect } from 'vitest';
-import { launchChromium } from './chromium';
+import { launchChromium, PATIENCE_MS } from './chromium';
 import { PreviewPage } from './preview-page';
 import { watch, type Watch } from './watch';
 
 export { violations } from './accessibility';
 export { button, type PreviewPage } from './preview-page';
-
-/** For a busy machine. A passing test never waits this long. */
-const PATIENCE_MS = 20_000;
 
 const PROFILE: BrowserContextOptions = {
   viewport: { width: 1100, height: 860 },

@@ -104,7 +104,8 @@ export class PreviewPage {
   }
 
   async type(prompt: string): Promise<void> {
-    if (await button(this.page, 'Expand Aside').isVisible()) {
+    const grabber = button(this.page, /^(Expand|Collapse) Aside$/);
+    if ((await grabber.getAttribute('aria-label')) === 'Expand Aside') {
       await button(this.extension, 'Prompt').click();
     }
     await this.extension.getByRole('textbox', { name: 'Prompt' }).fill(prompt);

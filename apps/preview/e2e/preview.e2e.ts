@@ -232,6 +232,22 @@ describe('the page', () => {
     expect(await keyed.page.getByText('ASIDE_OPENAI_KEY').isVisible()).toBe(false);
   });
 
+  test('starts the extension and the app with no connection, as a phone does', async ({
+    preview,
+  }) => {
+    const { page, extension, app } = preview;
+    await extension.getByText('50 left today').waitFor();
+    await page.waitForFunction(() =>
+      performance.getEntriesByType('resource').some(({ name }) => name.includes('/assets/app-'))
+    );
+    await page.context().setOffline(true);
+
+    await preview.reopenExtension();
+    await extension.getByText('No connection').waitFor();
+    await preview.openApp();
+    await app.getByText('No connection').first().waitFor();
+  });
+
   test.for([
     ['a desktop, light', { colorScheme: 'light' }],
     ['a small phone, dark', { colorScheme: 'dark', ...SMALL_PHONE }],

@@ -1,4 +1,6 @@
 import type { BrowserContext } from 'playwright-core';
+import { vi } from 'vitest';
+import { PATIENCE_MS } from './chromium';
 
 const EXPECTED_ERRORS = [
   // Chromium logs every answer that is not a success, and the screens are meant to handle those.
@@ -36,14 +38,16 @@ export function watch(context: BrowserContext): Watch {
     faults,
     async linkOpenedBy(tap) {
       isLinkExpected = true;
-      await context.route(isOutside, route =>
-        route.fulfill({ contentType: 'text/html', body: '' })
-      );
       const [tab] = await Promise.all([context.waitForEvent('page'), tap()]);
-      await tab.waitForURL(isOutside);
-      const url = tab.url();
+      // The browser cannot reach the address, and only its history says what the error page is for.
+      const devtools = await context.newCDPSession(tab);
+      const url = await vi.waitFor(async () => {
+        const { entries } = await devtools.send('Page.getNavigationHistory');
+        const outside = entries.find(entry => entry.url && isOutside(new URL(entry.url)));
+        if (!outside) throw new Error('The new tab is not on an outside address.');
+        return outside.url;
+      }, PATIENCE_MS);
       await tab.close();
-      await context.unroute(isOutside);
       isLinkExpected = false;
       return url;
     },

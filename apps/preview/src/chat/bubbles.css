@@ -54,6 +54,7 @@
 .bubble.text {
   padding: 7px 14px;
   white-space: pre-wrap;
+  unicode-bidi: plaintext;
 }
 
 .mine .text {

@@ -2,10 +2,11 @@ import type { PhoneFrame } from '@aside/mobile/src/device/browser-phone/types';
 import { useCallback, type ReactElement } from 'react';
 import { connectPhone } from './connect';
 import { mailboxes } from './extension';
+import { INSTALLED } from './install';
 import type { Person } from './views';
 
 interface FrameProps {
-  name: 'extension' | 'app';
+  name: keyof typeof INSTALLED;
   title: string;
   person: Person;
 }
@@ -23,5 +24,5 @@ export function Frame({ name, title, person }: FrameProps): ReactElement {
     },
     [name, person]
   );
-  return <iframe ref={start} name={name} title={title} src={`/${name}.html`} />;
+  return <iframe ref={start} name={name} title={title} src={INSTALLED[name]} />;
 }

@@ -36,6 +36,7 @@
 .screen {
   position: relative;
   flex: 1;
+  overflow: clip;
 }
 
 .app {
