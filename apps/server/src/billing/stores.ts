@@ -1,7 +1,7 @@
 import { DAY_MS, type Store } from '@aside/contract';
 import type { AppStoreOptions, GooglePlayOptions, StoreClient } from '@aside/receipts';
-import type { Services } from '../services';
 import { ApiError } from '../http/api-error';
+import type { Services } from '../services';
 
 export interface Stores {
   /** The stores that this server sells through. */
@@ -74,34 +74,21 @@ export function openStores(services: Services): Stores {
   const { settings, clock } = services;
   const apple = appStoreOptions(services);
   const google = googlePlayOptions(services);
-  // Imported only where a store is set up, and without holding up the start.
+  // Imported on first use, so that the server starts without the crypto libraries.
   const receipts = (): Promise<typeof import('@aside/receipts')> => import('@aside/receipts');
-  const clients = new Map<Store, Promise<StoreClient> | StoreClient>();
-  if (apple)
-    clients.set(
-      'apple',
-      receipts().then(({ createAppStore }) => createAppStore(apple))
-    );
-  if (google)
-    clients.set(
-      'google',
-      receipts().then(({ createGooglePlay }) => createGooglePlay(google))
-    );
-  if (!settings.isPublic)
-    clients.set(
-      'test',
-      createTestStore(() => clock.now())
-    );
+  const openers: Partial<Record<Store, () => Promise<StoreClient>>> = {};
+  if (apple) openers.apple = async () => (await receipts()).createAppStore(apple);
+  if (google) openers.google = async () => (await receipts()).createGooglePlay(google);
+  if (!settings.isPublic) openers.test = async () => createTestStore(() => clock.now());
+  const clients: Partial<Record<Store, Promise<StoreClient>>> = {};
 
   return {
-    names: [...clients.keys()],
+    names: Object.keys(openers) as Store[],
     async client(store) {
-      const client = clients.get(store);
-      if (client) return client;
-      throw new ApiError(
-        'invalid_receipt',
-        `This server does not sell through ${STORE_NAMES[store]}.`
-      );
+      const open = openers[store];
+      if (open) return (clients[store] ??= open());
+      const message = `This server does not sell through ${STORE_NAMES[store]}.`;
+      throw new ApiError('invalid_receipt', message);
     },
   };
 }
