@@ -1,19 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { useAttempt } from '../cards/use-attempt';
 import { withdrawConsent } from '../consent/consent';
-import { Banner, ConfirmSheet, Row, showNotice } from '../ui';
+import { Row } from '../ui';
 import { useUser } from '../user';
+import { ConfirmAttempt } from './ConfirmAttempt';
 
 export function ConsentRow(): ReactElement {
   const isGiven = useUser(state => state.me?.aiConsent);
-  const attempt = useAttempt();
   const [isAsking, setAsking] = useState(false);
-
-  async function withdraw(): Promise<void> {
-    await withdrawConsent();
-    setAsking(false);
-    showNotice('Consent withdrawn');
-  }
 
   const standing = isGiven
     ? { value: 'Given', detail: 'Tap to withdraw it.', onPress: () => setAsking(true) }
@@ -22,20 +15,16 @@ export function ConsentRow(): ReactElement {
   return (
     <>
       <Row icon="shield" title="AI consent" {...(isGiven !== undefined && standing)} />
-      <ConfirmSheet
+      <ConfirmAttempt
         visible={isAsking}
         title="Withdraw consent?"
         message="Nothing more goes to the AI providers until you agree again. Your history stays."
         confirmLabel="Withdraw consent"
-        destructive
-        busy={attempt.busy}
-        onConfirm={() => attempt.run(withdraw)}
+        work={withdrawConsent}
+        doneNotice="Consent withdrawn"
+        failedTitle="Not withdrawn"
         onClose={() => setAsking(false)}
-      >
-        {attempt.error && (
-          <Banner tone="danger" icon="warning" title="Not withdrawn" detail={attempt.error} />
-        )}
-      </ConfirmSheet>
+      />
     </>
   );
 }

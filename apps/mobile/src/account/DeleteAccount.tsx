@@ -1,10 +1,10 @@
 import { NO_RECALL_MESSAGE, type Store } from '@aside/contract';
 import { useState, type ReactElement } from 'react';
-import { useAttempt } from '../cards/use-attempt';
 import { chargingStore } from '../pro/standing';
 import { manageSubscription } from '../pro/stores';
-import { Banner, ConfirmSheet, Group, Row, showNotice } from '../ui';
+import { Banner, Group, Row } from '../ui';
 import { useUser } from '../user';
+import { ConfirmAttempt } from './ConfirmAttempt';
 
 function SubscriptionWarning({ store }: { store: Store }): ReactElement {
   if (store === 'apple') {
@@ -29,7 +29,6 @@ function SubscriptionWarning({ store }: { store: Store }): ReactElement {
 export function DeleteAccount(): ReactElement {
   const store = useUser(state => state.me && chargingStore(state.me));
   const [isAsking, setAsking] = useState(false);
-  const { busy, error, run } = useAttempt();
 
   function ask(): void {
     setAsking(true);
@@ -37,10 +36,8 @@ export function DeleteAccount(): ReactElement {
     void useUser.getState().refresh();
   }
 
-  async function confirm(): Promise<void> {
+  async function erase(): Promise<void> {
     await useUser.getState().deleteAccount();
-    setAsking(false);
-    showNotice('Account deleted');
     if (store === 'apple') manageSubscription(store);
   }
 
@@ -49,21 +46,18 @@ export function DeleteAccount(): ReactElement {
       <Group>
         <Row icon="trash" title="Delete account" color="danger" trailing={null} onPress={ask} />
       </Group>
-      <ConfirmSheet
+      <ConfirmAttempt
         visible={isAsking}
         title="Delete your account?"
         message={`Your history, images and usage data are erased for good, and every card you sent stops working. ${NO_RECALL_MESSAGE}`}
         confirmLabel="Delete everything"
-        destructive
-        busy={busy}
-        onConfirm={() => run(confirm)}
+        work={erase}
+        doneNotice="Account deleted"
+        failedTitle="Deleting did not finish"
         onClose={() => setAsking(false)}
       >
         {store && <SubscriptionWarning store={store} />}
-        {error && (
-          <Banner tone="danger" icon="warning" title="Deleting did not finish" detail={error} />
-        )}
-      </ConfirmSheet>
+      </ConfirmAttempt>
     </>
   );
 }

@@ -16,15 +16,13 @@ import {
   type Session,
   type UsageEvent,
 } from '@aside/contract';
-import type { Billing } from '../device/billing/types';
 import type { SecureStore } from '../device/secure-store/types';
 import { hasCode } from './error';
+import { deliver, deliverOwned, type Ledger } from './purchases';
 import { createSessionKeeper } from './session';
 import { CALL_TIMEOUT_MS, createTransport, type Call, type Fetch } from './transport';
 
 const HEALTH_TIMEOUT_MS = 5 * SECOND_MS;
-/** The server asks the store before it answers. */
-const PURCHASE_TIMEOUT_MS = 30 * SECOND_MS;
 /** A store that never answers must not keep a new session from being used. */
 const RESTORE_PATIENCE_MS = 10 * SECOND_MS;
 
@@ -32,7 +30,7 @@ export interface ApiOptions {
   serverUrl: string;
   fetch: Fetch;
   secureStore: SecureStore;
-  billing: Pick<Billing, 'entitlements' | 'finish'>;
+  billing: Ledger;
 }
 
 export type ApiEvent =
@@ -100,7 +98,7 @@ export function createApi({ serverUrl, fetch, secureStore, billing }: ApiOptions
     prepare: ({ token }) =>
       new Promise(resolve => {
         const timer = setTimeout(resolve, RESTORE_PATIENCE_MS);
-        void restore(call => send(call, token)).then(() => {
+        void deliverOwned(billing, call => send<Me>(call, token).then(announce)).then(() => {
           clearTimeout(timer);
           resolve();
         });
@@ -117,23 +115,12 @@ export function createApi({ serverUrl, fetch, secureStore, billing }: ApiOptions
     }
   }
 
-  async function deliver(purchase: Purchase, post: (call: Call) => Promise<Me>): Promise<Me> {
-    const me = await post({
-      method: 'POST',
-      path: '/billing/purchases',
-      json: purchase,
-      timeoutMs: PURCHASE_TIMEOUT_MS,
-    });
+  function announce(me: Me): Me {
     emit({ type: 'me', me });
-    // Pro is granted either way, and the store offers an unfinished purchase again.
-    await billing.finish(purchase).catch(() => undefined);
     return me;
   }
 
-  async function restore(post: (call: Call) => Promise<Me>): Promise<void> {
-    const purchases = await billing.entitlements().catch(() => []);
-    for (const purchase of purchases) await deliver(purchase, post).catch(() => undefined);
-  }
+  const changeMe = (call: Call): Promise<Me> => signedIn<Me>(call).then(announce);
 
   async function followRequest(call: Call): Promise<AskRequest> {
     try {
@@ -158,11 +145,7 @@ export function createApi({ serverUrl, fetch, secureStore, billing }: ApiOptions
     checkHealth: () => send({ method: 'GET', path: '/healthz', timeoutMs: HEALTH_TIMEOUT_MS }),
 
     getMe: () => signedIn({ method: 'GET', path: '/me' }),
-    async updateMe(change) {
-      const me = await signedIn<Me>({ method: 'PATCH', path: '/me', json: change });
-      emit({ type: 'me', me });
-      return me;
-    },
+    updateMe: json => changeMe({ method: 'PATCH', path: '/me', json }),
     async deleteMe() {
       const session = await sessions.current();
       // Never replayed, as that would delete another account. A 401 says that this one is gone.
@@ -201,7 +184,7 @@ export function createApi({ serverUrl, fetch, secureStore, billing }: ApiOptions
       signedIn<void>({ method: 'POST', path: '/events', json }).catch(() => undefined),
 
     getOffer: () => signedIn({ method: 'GET', path: '/billing/offer' }),
-    deliverPurchase: purchase => deliver(purchase, signedIn),
-    restoreSilently: () => restore(signedIn),
+    deliverPurchase: purchase => deliver(billing, changeMe, purchase),
+    restoreSilently: () => deliverOwned(billing, changeMe),
   };
 }

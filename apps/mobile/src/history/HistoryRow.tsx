@@ -3,16 +3,7 @@ import { textDirection, toPlainText } from '@aside/contract/markdown';
 import { Image } from 'expo-image';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  DemoLabel,
-  formatMoment,
-  ModelMark,
-  SPACE,
-  Text,
-  textRunning,
-  Touchable,
-  useTheme,
-} from '../ui';
+import { formatMoment, ModelMark, SPACE, Text, textRunning, Touchable, useTheme } from '../ui';
 import { outcomeOf } from './outcome';
 import { SwipeToDelete } from './SwipeToDelete';
 import { deleteFromHistory } from './use-history';
@@ -57,6 +48,7 @@ export const HistoryRow = memo(function HistoryRow({
   const { id, prompt, modelLabel, createdAt, shareTokens, demo } = request;
   const glimpse = glimpseOf(request);
   const facts = [modelLabel, formatMoment(createdAt, Date.now())];
+  if (demo) facts.unshift('Demo');
   if (shareTokens.length > 0) facts.push('Shared');
   const remove = (): void => void deleteFromHistory(id);
 
@@ -65,7 +57,7 @@ export const HistoryRow = memo(function HistoryRow({
       {isSwiped => (
         <View style={{ backgroundColor: colors.background }}>
           <Touchable
-            label={[prompt, glimpse, ...facts, demo && 'Demo'].filter(Boolean).join(', ')}
+            label={[prompt, glimpse, ...facts].filter(Boolean).join(', ')}
             accessibilityActions={SCREEN_READER_ACTIONS}
             onAccessibilityAction={event => event.nativeEvent.actionName === 'delete' && remove()}
             onPress={() => isSwiped || onOpen(id)}
@@ -85,7 +77,6 @@ export const HistoryRow = memo(function HistoryRow({
                 {facts.join(' · ')}
               </Text>
             </View>
-            {demo && <DemoLabel />}
           </Touchable>
         </View>
       )}

@@ -69,12 +69,12 @@ function Answered({
       <StopSharing request={request} onStopped={() => reload(id)} />
       <ResponseView
         {...lineOf(request)}
+        note={<UsedLocation request={request} />}
         response={response}
         image={
           <CaptionEditor ref={editor} response={response} {...lettering} onChange={setLettering} />
         }
       />
-      <UsedLocation request={request} />
     </Exchange>
   );
 }
@@ -138,7 +138,7 @@ export function ResultScreen({ route, navigation }: ScreenProps<'Result'>): Reac
 }
 
 const styles = StyleSheet.create({
-  tools: { flexDirection: 'row' },
+  tools: { flexDirection: 'row', marginEnd: SPACE.xs },
   actions: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACE.sm },
   send: { flex: 1 },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { SPACE, TARGET, Text } from '../ui';
+import { SPACE, TARGET, Text, useTheme } from '../ui';
 import { OfflineBanner, useConnection } from '../user';
 
 interface TabScreenProps {
@@ -13,6 +13,7 @@ interface TabScreenProps {
 
 /** A large title over a tab's content. */
 export function TabScreen({ title, action, children }: TabScreenProps): ReactElement {
+  const { isLargeText } = useTheme();
   const online = useConnection(state => state.online);
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.screen}>
@@ -24,7 +25,9 @@ export function TabScreen({ title, action, children }: TabScreenProps): ReactEle
       </View>
       {!online && (
         <View style={styles.banner}>
-          <OfflineBanner detail="Showing what is saved on this phone." />
+          <OfflineBanner
+            detail={isLargeText ? undefined : 'Showing what is saved on this phone.'}
+          />
         </View>
       )}
       {children}

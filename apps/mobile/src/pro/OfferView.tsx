@@ -20,6 +20,10 @@ function freePlanLine(me: Me | null): string {
   return `Free requests return in ${formatWait(resetAt, Date.now())}.`;
 }
 
+function PageLink({ label, url }: { label: string; url: string }): ReactElement {
+  return <Button small variant="plain" role="link" label={label} onPress={() => openLink(url)} />;
+}
+
 function MainAction({ offer }: { offer: Offer }): ReactElement {
   const { state, buy, redeliver } = useCheckout();
   const online = useConnection(connection => connection.online);
@@ -86,20 +90,8 @@ export function OfferView({ offer }: { offer: Offer }): ReactElement {
             disabled={!canStart(state) && state.phase !== 'restoring'}
             onPress={restore}
           />
-          <Button
-            small
-            variant="plain"
-            role="link"
-            label="Terms"
-            onPress={() => openLink(offer.termsUrl)}
-          />
-          <Button
-            small
-            variant="plain"
-            role="link"
-            label="Privacy"
-            onPress={() => openLink(offer.privacyUrl)}
-          />
+          <PageLink label="Terms" url={offer.termsUrl} />
+          <PageLink label="Privacy" url={offer.privacyUrl} />
         </View>
       </View>
     </StackScreen>

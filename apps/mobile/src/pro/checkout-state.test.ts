@@ -28,6 +28,7 @@ test.each([
   ['buy purchased', 'delivering'],
   ['buy purchased granted', 'granted'],
   ['buy purchased refused', 'refused'],
+  ['buy purchased pending', 'pending'],
   ['buy cancelled', 'cancelled'],
   ['buy failed buy', 'paying'],
   ['buy failed leave', 'idle'],
@@ -45,7 +46,7 @@ test.each([
 });
 
 test('after a payment, nothing but the server’s verdict ends the wait for Pro', () => {
-  const verdicts: Name[] = ['granted', 'lapsed', 'refused'];
+  const verdicts: Name[] = ['granted', 'lapsed', 'refused', 'pending'];
   const others = (Object.keys(EVENTS) as Name[]).filter(name => !verdicts.includes(name));
   fc.assert(
     fc.property(fc.array(fc.constantFrom(...others)), names => {

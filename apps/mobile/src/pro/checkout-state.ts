@@ -22,7 +22,7 @@ export type CheckoutEvent =
   | { type: 'refused'; reason: string }
   | { type: 'unanswered'; purchase: Purchase };
 
-export function isBusy({ phase }: CheckoutState): boolean {
+function isBusy({ phase }: CheckoutState): boolean {
   return phase === 'paying' || phase === 'restoring' || phase === 'delivering';
 }
 
@@ -40,8 +40,9 @@ export function reduceCheckout(state: CheckoutState, event: CheckoutEvent): Chec
     case 'screenLeft':
       return canStart(state) && state.phase !== 'pending' ? { phase: 'idle' } : state;
     case 'pending':
+      return isBusy(state) ? { phase: 'pending' } : state;
     case 'cancelled':
-      return state.phase === 'paying' ? { phase: event.type } : state;
+      return state.phase === 'paying' ? { phase: 'cancelled' } : state;
     case 'failed':
       if (state.phase === 'restoring') return { phase: 'restoreFailed' };
       return state.phase === 'paying' ? { phase: 'failed' } : state;

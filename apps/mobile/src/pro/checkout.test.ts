@@ -106,6 +106,21 @@ test('a refused receipt gives the reason and stays unfinished', async () => {
   expect(phone.storeAccount.subscription?.state).toBe('paid');
 });
 
+test('a lapsed purchase that the store hands back is cleared, so that buying works again', async () => {
+  const { phone, buy, state } = await openUpgrade();
+  const purchase = { store: 'test', proof: 'lapsed' } as const;
+  const error = { code: 'invalid_receipt', message: 'It has expired.' };
+  const finish = vi.spyOn(phone.billing, 'finish');
+  vi.spyOn(phone.billing, 'purchase').mockResolvedValueOnce({ type: 'purchased', purchase });
+  phone.intercept('POST /billing/purchases', async () => Response.json({ error }, { status: 400 }));
+
+  await buy();
+  expect(finish).toHaveBeenCalledExactlyOnceWith(purchase);
+
+  await buy();
+  expect(state().phase).toBe('granted');
+});
+
 test('a new phone on the same store account is Pro before anything is tapped', async () => {
   const { phone, buy } = await openUpgrade();
   await buy();

@@ -17,6 +17,14 @@ export interface Checkout {
   watch(): () => void;
 }
 
+function verdictOf(error: unknown, purchase: Purchase): CheckoutEvent {
+  // The store has told the server that the payment is not through yet.
+  if (hasCode(error, 'conflict')) return { type: 'pending' };
+  return hasCode(error, 'invalid_receipt', 'invalid_request', 'rate_limited')
+    ? { type: 'refused', reason: error.message }
+    : { type: 'unanswered', purchase };
+}
+
 export function createCheckout(
   api: Pick<Api, 'deliverPurchase'>,
   billing: Billing
@@ -32,18 +40,7 @@ export function createCheckout(
         const me = await api.deliverPurchase(purchase);
         dispatch({ type: 'delivered', isPro: me.plan === 'pro' });
       } catch (error) {
-        dispatch(
-          hasCode(
-            error,
-            'invalid_receipt',
-            'invalid_request',
-            'forbidden',
-            'conflict',
-            'rate_limited'
-          )
-            ? { type: 'refused', reason: error.message }
-            : { type: 'unanswered', purchase }
-        );
+        dispatch(verdictOf(error, purchase));
       }
     }
 
