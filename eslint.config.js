@@ -3,7 +3,7 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig } from 'eslint/config';
 import ts from 'typescript-eslint';
 
-const tests = ['**/*.test.*', '**/*.jest.*', '**/*.e2e.*', '**/*.recorded.ts'];
+const tests = ['**/*.test.*', '**/*.jest.*', '**/*.e2e.*', '**/*.recorded.ts', '**/*.fault.ts'];
 
 export default defineConfig(
   { ignores: ['**/dist/', '**/.cache/', '.aside/'] },

@@ -1,8 +1,10 @@
-import { defineConfig, type TestProjectInlineConfiguration } from 'vitest/config';
+import { defineConfig, type TestProjectInlineConfiguration as Project } from 'vitest/config';
 
-function project(name: string, include: string): TestProjectInlineConfiguration {
-  return { extends: true, test: { name, include: [include] } };
+function project(name: string, include: string, options?: Project['test']): Project {
+  return { extends: true, test: { name, include: [include], ...options } };
 }
+
+const SLOW = { testTimeout: 600_000 };
 
 export default defineConfig({
   test: {
@@ -10,8 +12,14 @@ export default defineConfig({
     hookTimeout: 60_000,
     setupFiles: ['scripts/seed-properties.ts'],
     projects: [
-      project('unit', '{apps,packages,scripts}/**/*.test.ts'),
+      project('unit', '{apps,packages,bench}/**/*.test.ts'),
       project('browser', 'apps/preview/e2e/**/*.e2e.ts'),
+      project('cluster', 'apps/server/src/**/*.test.ts', {
+        globalSetup: 'apps/server/src/testing/cluster/global-setup.ts',
+        testTimeout: 180_000,
+      }),
+      project('faults', 'apps/server/src/**/*.fault.ts', SLOW),
+      project('package', 'scripts/package.test.ts', SLOW),
       project('recorded', 'packages/**/*.recorded.ts'),
     ],
   },

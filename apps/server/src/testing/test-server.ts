@@ -1,15 +1,16 @@
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdir, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { DayCount } from '@aside/contract';
 import { startProviderStandIns, type ProviderStandIns } from '@aside/stand-ins';
-import { createLog } from '../log';
-import { startServer, type RunningServer } from '../server';
+import type { RunningServer } from '../server';
 import type { Services } from '../services';
 import { changeUser } from '../sessions/users';
-import { parseSettings, type Environment } from '../settings/settings';
-import type { Clock } from '../time';
+import type { Environment } from '../settings/settings';
 import { createCall, createUser, type Call, type TestUser } from './client';
+import { clockAt, type TestClock } from './clock';
+import { sharedEnv } from './cluster/shared-env';
+import { deploy } from './deployment';
 import { providerEnv } from './provider-env';
 
 export interface TestServerOptions {
@@ -25,8 +26,9 @@ export interface TestServer {
   readonly services: Services;
   dataDir: string;
   providers: ProviderStandIns;
-  /** Real time, plus whatever has been skipped. */
-  clock: Clock & { advance(ms: number): void };
+  /** Its settings, for running a command beside it. */
+  env: Environment;
+  clock: TestClock;
   logs: string[];
   /** With no token. */
   call: Call;
@@ -45,28 +47,22 @@ export async function startTestServer({
   previewDir,
   demo,
 }: TestServerOptions = {}): Promise<TestServer> {
-  const dataDir = await mkdtemp(join(tmpdir(), 'aside-'));
+  const folder = await mkdtemp(join(tmpdir(), 'aside-'));
+  const dataDir = join(folder, 'data');
+  await mkdir(dataDir);
+  const clockPath = join(folder, 'clock');
   const providers = await startProviderStandIns();
   const logs: string[] = [];
-  const log = createLog('info', { write: line => void logs.push(line) });
-  let skipped = 0;
-  const clock = { now: () => Date.now() + skipped, advance: (ms: number) => void (skipped += ms) };
   const base = {
     ASIDE_PORT: '0',
     ASIDE_DATA_DIR: dataDir,
+    ...(await sharedEnv()),
     ...(demo ? {} : providerEnv(providers)),
     ...env,
   };
 
   function start(more?: Environment): Promise<RunningServer> {
-    return startServer({ settings: parseSettings({ ...base, ...more }), log, clock, previewDir });
-  }
-
-  /** A test may leave a request held at the provider, which a drain would wait for. */
-  function stop(): Promise<void> {
-    const { board } = server.services;
-    for (const id of board.runningIds) board.end(id);
-    return server.close();
+    return deploy({ env: { ...base, ...more }, clockPath, logs, previewDir });
   }
 
   let server = await start();
@@ -80,7 +76,8 @@ export async function startTestServer({
     },
     dataDir,
     providers,
-    clock,
+    clock: clockAt(clockPath),
+    env: base,
     logs,
     call,
     newUser: () => createUser(call),
@@ -88,13 +85,13 @@ export async function startTestServer({
       server.services.storage.write(trx => changeUser(trx, userId, count)),
     sweep: () => server.sweep(),
     async restart(more) {
-      await stop();
+      await server.close();
       server = await start({ ASIDE_PORT: new URL(server.url).port, ...more });
     },
     async close() {
-      await stop();
+      await server.close();
       await providers.close();
-      await rm(dataDir, { recursive: true, force: true });
+      await rm(folder, { recursive: true, force: true });
     },
   };
 }

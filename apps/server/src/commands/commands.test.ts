@@ -1,0 +1,129 @@
+import { execFileSync } from 'node:child_process';
+import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { createGate } from '@aside/stand-ins';
+import { expect } from 'vitest';
+import { openFileStore } from '../media/open';
+import { parseSettings } from '../settings/settings';
+import { createCall, createUser } from '../testing';
+import { sharedEnv } from '../testing/cluster/shared-env';
+import { runCommand } from '../testing/command';
+import { test } from '../testing/fixtures';
+
+test('a bad value in .env stops the start, and is named', async ({ folder }) => {
+  writeFileSync(join(folder, '.env'), 'ASIDE_PORT=eighty\nASIDE_OPENAI_API_KEY=sk-1\n');
+  const { code, stderr } = await runCommand(['serve'], {}, folder);
+  expect(code).toBe(1);
+  expect(stderr).toMatch(
+    /^ASIDE_OPENAI_API_KEY is not a setting.*\nASIDE_PORT must be a whole number.*\n$/
+  );
+});
+
+test('a port that is taken is named', async ({ server, folder }) => {
+  const { code, stderr } = await runCommand(
+    ['serve'],
+    { ASIDE_PORT: new URL(server.url).port },
+    folder
+  );
+  expect([code, stderr]).toEqual([1, expect.stringMatching(/ASIDE_PORT.*EADDRINUSE/)]);
+});
+
+test('a command in the wrong folder makes no database', async ({ folder }) => {
+  const { code, stderr } = await runCommand(['usage'], {}, folder);
+  expect([code, stderr, readdirSync(folder)]).toEqual([
+    1,
+    expect.stringContaining('ASIDE_DATA_DIR'),
+    [],
+  ]);
+});
+
+test('several first starts at once migrate once', async ({ folder, spawnServer }) => {
+  const env = { ASIDE_DATA_DIR: folder, ...(await sharedEnv()) };
+  const servers = await Promise.all([1, 2, 3].map(() => spawnServer(env)));
+  let turn = 0;
+  const user = await createUser(createCall(() => servers[turn++ % 3].url));
+  expect((await user.me()).quota.remaining).toBe(50);
+});
+
+test('SIGTERM takes no new request, and lets a running one finish and be read', async ({
+  server,
+  spawnServer,
+}) => {
+  const process = await spawnServer(server.env);
+  const user = await createUser(createCall(() => process.url));
+  const gate = createGate();
+  server.providers.script({ text: 'One two three four.', holdMidway: gate.opened });
+  const { id } = (await user.submit()).body;
+  const exited = process.stop();
+  await expect
+    .poll(async () => (await user.call('GET', '/healthz')).status, { timeout: 20_000 })
+    .toBe(503);
+  expect((await user.submit()).body.error.code).toBe('unavailable');
+  gate.open();
+  expect((await user.finish(id)).response.text).toBe('One two three four.');
+  expect(await exited).toBe(0);
+});
+
+test('usage, reports, takedown and doctor work beside a running server', async ({
+  server,
+  user,
+}) => {
+  const card = (await user.call('POST', '/cards', { requestId: (await user.ask()).id })).body;
+  await server.call('POST', '/reports', { shareToken: card.shareToken, reason: 'Rude' });
+  const aside = (...args) => runCommand(args, server.env);
+
+  expect(JSON.parse((await aside('usage', '--json')).stdout)).toMatchObject([
+    { model: 'text_b', requests: 1 },
+  ]);
+  expect((await aside('reports')).stdout).toMatch(new RegExp(`Rude\n.*${card.shareToken}`));
+  expect((await aside('takedown', card.url)).code).toBe(0);
+  expect((await server.call('GET', card.url)).status).toBe(410);
+  expect(await aside('takedown', card.url)).toMatchObject({
+    code: 1,
+    stderr: 'There is no such card.\n',
+  });
+  expect(await aside('doctor')).toMatchObject({
+    code: 0,
+    stdout: expect.stringMatching(/ok +Database.*\nok +Media[^]*7 of 7/),
+  });
+});
+
+/** What docs/deploying.md has the operator do. */
+async function restore(backup) {
+  const shared = await sharedEnv();
+  if (!shared) return { ASIDE_DATA_DIR: backup };
+  execFileSync('pg_restore', ['--dbname', shared.ASIDE_DATABASE_URL, join(backup, 'aside.dump')]);
+  const files = openFileStore(parseSettings(shared));
+  for (const name of readdirSync(join(backup, 'media'))) {
+    await files.put(name.replace('.jpg', ''), readFileSync(join(backup, 'media', name)));
+  }
+  return shared;
+}
+
+test('a backup of a busy server restores its users, history, images and cards', async ({
+  server,
+  user,
+  folder,
+  serve,
+}) => {
+  const image = await user.ask({ model: 'image_a' });
+  const card = (await user.call('POST', '/cards', { requestId: image.id })).body;
+  const busy = await server.newUser();
+  const [backup] = await Promise.all([
+    runCommand(['backup', folder], server.env),
+    ...Array.from({ length: 8 }, () => busy.ask()),
+  ]);
+  expect(backup).toMatchObject({ code: 0, stderr: '' });
+  expect((await runCommand(['backup', folder], server.env)).stderr).toContain('must be empty');
+  expect(existsSync(join(folder, 'media'))).toBe(true);
+
+  const restored = await serve({ env: await restore(folder) });
+  const call = path =>
+    restored.call('GET', path, undefined, { authorization: `Bearer ${user.token}` });
+  expect((await call('/me')).body.quota.used).toBe(1);
+  const [item] = (await call('/history')).body.items;
+  expect((await call(item.response.imageUrl)).body).toEqual(
+    (await server.call('GET', image.response.imageUrl)).body
+  );
+  expect((await call(`/c/${card.shareToken}`)).status).toBe(200);
+});
