@@ -25,6 +25,7 @@ export function Phone(): ReactElement {
             <button
               className="back"
               aria-label="Back to chat"
+              autoFocus
               onClick={() => dispatch({ type: 'appLeft' })}
             >
               <Glyph name="back" /> Chat
