@@ -8,7 +8,7 @@ import { links } from './device/links';
 import { useHistorySync } from './history/use-history';
 import { followLink } from './navigation/follow-link';
 import { Navigation } from './navigation/Navigation';
-import { useCheckout } from './pro/use-checkout';
+import { usePurchaseDelivery } from './pro/use-checkout';
 import { UiRoot, useInsets } from './ui';
 import { useSession } from './user';
 
@@ -25,7 +25,7 @@ function App({ initialUrl }: AppRootProps): ReactElement {
   useSession();
   useHistorySync();
   useSentEvents(shareHost);
-  useEffect(() => useCheckout.getState().watch(), []);
+  usePurchaseDelivery();
   useEffect(() => (canNavigate ? links.subscribe(followLink) : undefined), [canNavigate]);
   useEffect(() => {
     if (canNavigate && initialUrl) followLink(initialUrl);

@@ -1,6 +1,40 @@
+import type { AskRequest, Card, NewRequest } from '@aside/contract';
 import type { PhoneFrame } from '@aside/mobile/src/device/browser-phone/types';
 import type { TestServer } from '@aside/server/testing';
 import { button, type PreviewPage } from './harness';
+
+export const EMPTY_HISTORY = 'No requests yet — open a conversation and try one.';
+
+export function start(
+  preview: PreviewPage,
+  prompt: string,
+  more?: Partial<NewRequest>
+): Promise<AskRequest> {
+  return preview.api<AskRequest>('POST', '/requests', { model: 'text_b', prompt, ...more });
+}
+
+/** Fills History behind the screens' back, and gives the last request's card. */
+export async function fillHistory(
+  preview: PreviewPage,
+  prompts: string[],
+  more?: Partial<NewRequest>
+): Promise<Card> {
+  let requestId;
+  for (const prompt of prompts) {
+    requestId = (await start(preview, prompt, more)).id;
+    await preview.api('GET', `/requests/${requestId}?wait=25&after=${Number.MAX_SAFE_INTEGER}`);
+  }
+  return preview.api<Card>('POST', '/cards', { requestId });
+}
+
+export async function statusOf(server: TestServer, card: Card): Promise<number> {
+  return (await server.call('GET', card.url)).status;
+}
+
+/** All that the phone keeps, as text. */
+export function storage({ page }: PreviewPage): Promise<string> {
+  return page.evaluate(() => JSON.stringify(localStorage));
+}
 
 /** Opens the container app with a link, as a phone's system does. */
 export async function openLink({ extension }: PreviewPage, link: string): Promise<void> {

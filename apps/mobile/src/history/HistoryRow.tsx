@@ -8,7 +8,7 @@ import { outcomeOf } from './outcome';
 import { SwipeToDelete } from './SwipeToDelete';
 import { deleteFromHistory } from './use-history';
 
-const PICTURE_SIZE = 48;
+export const PICTURE_SHAPE = { width: 48, height: 48, borderRadius: 15 };
 /** More than a row's one line, and far less than a whole answer, which is slow to parse. */
 const GLIMPSE_UNITS = 200;
 const SCREEN_READER_ACTIONS = [{ name: 'delete', label: 'Delete' }];
@@ -24,13 +24,13 @@ function glimpseOf(request: AskRequest): string | null {
 function Picture({ request }: { request: AskRequest }): ReactElement {
   const { colors } = useTheme();
   const uri = request.response?.thumbnailUrl;
-  if (!uri) return <ModelMark model={request.model} size={PICTURE_SIZE} />;
+  if (!uri) return <ModelMark model={request.model} size={PICTURE_SHAPE.width} />;
   return (
     <Image
       // The address is signed anew each time, so it cannot be the cache's key.
       source={{ uri, cacheKey: `thumbnail/${request.id}` }}
       accessibilityLabel=""
-      style={[styles.picture, { backgroundColor: colors.fill }]}
+      style={[PICTURE_SHAPE, { backgroundColor: colors.fill }]}
     />
   );
 }
@@ -92,6 +92,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.md,
   },
-  picture: { width: PICTURE_SIZE, height: PICTURE_SIZE, borderRadius: PICTURE_SIZE * 0.32 },
   words: { flex: 1, gap: 2 },
 });

@@ -2,11 +2,12 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { TabScreen } from '../navigation/TabScreen';
-import { Banner, Skeleton, SPACE, StateMessage, useTheme } from '../ui';
+import { Banner, SPACE, StateMessage, useTheme } from '../ui';
 import { useConnection, useUser } from '../user';
 import { ClearAll } from './ClearAll';
 import { visibleItems } from './history-state';
 import { HistoryRow } from './HistoryRow';
+import { LoadingRows } from './LoadingRows';
 import { refreshHistory, useHistory } from './use-history';
 
 const SKELETON_ROWS = 5;
@@ -14,14 +15,6 @@ const SKELETON_ROWS = 5;
 function retry(): void {
   void useUser.getState().refresh();
   refreshHistory();
-}
-
-function Loading({ label, rows }: { label: string; rows: number }): ReactElement {
-  return (
-    <View style={styles.padded}>
-      <Skeleton label={label} lines={rows * 2} />
-    </View>
-  );
 }
 
 function NoRows(): ReactElement {
@@ -32,7 +25,7 @@ function NoRows(): ReactElement {
   if (source !== null && nextCursor === null) {
     return <StateMessage icon="aside" title="No requests yet — open a conversation and try one." />;
   }
-  if (!reason) return <Loading label="Loading history" rows={SKELETON_ROWS} />;
+  if (!reason) return <LoadingRows label="Loading history" count={SKELETON_ROWS} />;
   return (
     <StateMessage
       icon="history"
@@ -59,7 +52,7 @@ function Stale(): ReactElement | null {
 function Older(): ReactElement | null {
   const { state, loadOlder } = useHistory();
   if (state.older === 'idle') return null;
-  if (state.older === 'loading') return <Loading label="Loading older requests" rows={1} />;
+  if (state.older === 'loading') return <LoadingRows label="Loading older requests" count={1} />;
   return (
     <View style={styles.padded}>
       <Banner title="Older requests did not load" action={{ label: 'Retry', onPress: loadOlder }} />

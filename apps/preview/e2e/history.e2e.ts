@@ -1,0 +1,155 @@
+import { LIMITS } from '@aside/contract';
+import { createGate } from '@aside/stand-ins';
+import { expect } from 'vitest';
+import { EMPTY_HISTORY, fillHistory, start, statusOf, storage, subscribe } from './app-steps';
+import { button, eventually, test, violations, type PreviewPage } from './harness';
+
+function rows({ app }: PreviewPage) {
+  return button(app, /^Question /);
+}
+
+async function swipeAndDelete({ app, page }: PreviewPage, prompt: string) {
+  const { x, y, width } = (await button(app, new RegExp(`^${prompt},`)).boundingBox())!;
+  await page.mouse.move(x + width - 20, y + 20);
+  await page.mouse.down();
+  await page.mouse.move(x + 80, y + 20, { steps: 8 });
+  await page.mouse.up();
+  await button(app, 'Delete').click();
+}
+
+test('a row opens its result, to be copied, unshared and shared again', async ({
+  server,
+  visit,
+}) => {
+  const preview = await visit(server.url, { permissions: ['clipboard-read', 'clipboard-write'] });
+  const { app, page } = preview;
+  server.providers.script({ text: 'High tide is at **six**.' });
+  const card = await fillHistory(preview, ['Question of tides']);
+  await preview.openApp('History');
+  await button(app, /^Question of tides, High tide is at six\., GPT, .*, Shared$/).click();
+
+  await button(app, 'Copy').click();
+  await eventually(() => page.evaluate(() => navigator.clipboard.readText())).toContain('six');
+  expect(await violations(page)).toEqual([]);
+
+  await button(app, 'Stop sharing').click();
+  await button(app.getByRole('dialog'), 'Stop sharing').click();
+  await app.getByText('Anyone with its card or link can open it.').waitFor({ state: 'hidden' });
+  expect(await statusOf(server, card)).toBe(410);
+
+  await button(app, 'Send to chat').click();
+  await page.getByRole('group', { name: 'Staged link' }).waitFor();
+  expect((await preview.history())[0]?.shareTokens).toHaveLength(1);
+});
+
+test('an image has its thumbnail, and can be deleted with no swipe', async ({
+  server,
+  preview,
+}) => {
+  const { app, page } = preview;
+  const card = await fillHistory(preview, ['Question in a picture'], { model: 'image_a' });
+  await preview.openApp('History');
+  const thumbnail = rows(preview).locator('img');
+  await eventually(() =>
+    thumbnail.evaluate((img: HTMLImageElement) => img.naturalWidth)
+  ).toBeGreaterThan(0);
+  expect(await violations(page)).toEqual([]);
+
+  await rows(preview).press('Enter');
+  await button(app, 'Delete').click();
+  await button(app, 'Delete request').click();
+
+  await app.getByText(EMPTY_HISTORY).waitFor();
+  await eventually(() => statusOf(server, card)).toBe(410);
+});
+
+test('a running request finishes in its row, and deleting one cancels it', async ({
+  server,
+  preview,
+}) => {
+  const [first, second] = [createGate(), createGate()];
+  server.providers.script({ hold: first.opened, text: 'At last.' }, { hold: second.opened });
+  await start(preview, 'Question kept');
+  await server.providers.call(0);
+  await start(preview, 'Question dropped');
+  const dropped = await server.providers.call(1);
+  await preview.openApp('History');
+  await button(preview.app, /^Question kept, Still working/).waitFor();
+
+  await swipeAndDelete(preview, 'Question dropped');
+  await dropped.closed;
+  first.open();
+
+  await button(preview.app, /^Question kept, At last\./).waitFor();
+  expect(dropped.aborted).toBe(true);
+  expect((await preview.me()).quota.used).toBe(1);
+});
+
+test('offline, History is what was saved, a delete is put back, and all recovers', async ({
+  preview,
+}) => {
+  const { app, extension, page } = preview;
+  await fillHistory(preview, ['Question one', 'Question two']);
+  await preview.openApp('History');
+  await swipeAndDelete(preview, 'Question one');
+  await eventually(() => storage(preview)).not.toContain('Question one');
+  await preview.backToChat();
+  await fillHistory(preview, ['Question three']);
+
+  // Only the API is cut off, as a phone's screens need no network to start.
+  const isApi = ({ pathname }: URL) => !/\.\w+$/.test(pathname);
+  await page.route(isApi, route => route.abort());
+  await preview.openApp('History');
+  await app.getByText('No connection', { exact: true }).waitFor();
+  await eventually(() => rows(preview).allInnerTexts()).toEqual([expect.stringContaining('two')]);
+
+  await swipeAndDelete(preview, 'Question two');
+  await app.getByText('Not deleted. No connection').waitFor();
+  expect(await rows(preview).count()).toBe(1);
+  await preview.backToChat();
+  await preview.type('Anyone there?');
+  await extension.getByText('No connection').waitFor();
+  expect(await button(extension, 'Ask').isDisabled()).toBe(true);
+  await preview.openApp('History');
+  await app.getByText('No connection', { exact: true }).waitFor();
+
+  await page.unroute(isApi);
+  await eventually(() => rows(preview).count()).toBe(2);
+  expect(await app.getByText('No connection').count()).toBe(0);
+  await preview.backToChat();
+  await preview.type('Anyone there?');
+  await eventually(() => button(extension, 'Ask').isEnabled()).toBe(true);
+});
+
+test('Clear all asks first, and then stops every card', async ({ server, preview }) => {
+  const { app } = preview;
+  const card = await fillHistory(preview, ['Question one', 'Question two']);
+  await preview.openApp('History');
+  await button(app, 'Clear all').click();
+  await app.getByText(/the cards you sent will stop working/).waitFor();
+  await button(app, 'Cancel').click();
+  await eventually(() => rows(preview).count()).toBe(2);
+
+  await button(app, 'Clear all').click();
+  await button(app, 'Clear history').click();
+
+  await app.getByText(EMPTY_HISTORY).waitFor();
+  expect(await statusOf(server, card)).toBe(410);
+  expect(await storage(preview)).not.toContain('Question');
+});
+
+test('scrolling to the end brings the older requests', async ({ preview }) => {
+  const { app, page } = preview;
+  await subscribe(preview);
+  await fillHistory(
+    preview,
+    Array.from({ length: LIMITS.historyPage + 5 }, (_, n) => `Question ${n}`)
+  );
+  await app.getByRole('tab', { name: 'History' }).click();
+  await button(app, /^Question 54,/).hover();
+
+  await eventually(async () => {
+    await page.mouse.wheel(0, 2000);
+    return button(app, /^Question 0,/).count();
+  }).toBe(1);
+});
