@@ -18,7 +18,7 @@ interface ResultSummaryProps {
 export function ResultSummary({ request, response, onExpand }: ResultSummaryProps): ReactElement {
   const isStaged = useAsk(state => state.isStaged);
   const { text, thumbnailUrl, sources } = response;
-  const words = text ? toPlainText(text, sources.length) : request.prompt;
+  const words = text ? toPlainText(text, sources.length).replace(/\n/g, ' ') : request.prompt;
   const show = thumbnailUrl ? 'Show image' : 'Show answer';
 
   return (

@@ -8,7 +8,6 @@ interface ConfirmSheetProps {
   title: string;
   message: string;
   confirmLabel: string;
-  cancelLabel?: string;
   destructive?: boolean;
   busy?: boolean;
   onConfirm: () => void;
@@ -21,7 +20,6 @@ interface ConfirmSheetProps {
 export function ConfirmSheet({
   message,
   confirmLabel,
-  cancelLabel = 'Cancel',
   destructive,
   busy,
   onConfirm,
@@ -35,7 +33,7 @@ export function ConfirmSheet({
       footer={
         <>
           <Button label={confirmLabel} variant={variant} busy={busy} onPress={onConfirm} />
-          <Button label={cancelLabel} variant="plain" onPress={sheet.onClose} />
+          <Button label="Cancel" variant="plain" onPress={sheet.onClose} />
         </>
       }
     >

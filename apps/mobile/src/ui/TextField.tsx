@@ -25,7 +25,6 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'maxLength'> {
   value: string;
   /** In code points. Nothing is cut off: the counter says how far over it is. */
   limit?: number;
-  error?: string;
   /** Sits beside the field, level with its last line. */
   trailing?: ReactElement;
   ref?: Ref<TextInput>;
@@ -35,7 +34,6 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'maxLength'> {
 export function TextField({
   label,
   limit,
-  error,
   trailing,
   onFocus,
   onBlur,
@@ -49,7 +47,7 @@ export function TextField({
   const lineHeight = props.multiline ? LINE_HEIGHT : undefined;
   const count = countCharacters(tidyText(props.value));
   const excess = limit === undefined ? 0 : count - limit;
-  const problem = excess > 0 ? `Too long by ${excess.toLocaleString()}` : error;
+  const problem = excess > 0 && `Too long by ${excess.toLocaleString()}`;
   const showsCounter = limit !== undefined && count >= limit * COUNTER_FROM;
 
   return (
@@ -84,16 +82,14 @@ export function TextField({
         />
         {trailing}
       </View>
-      {(problem || showsCounter) && (
+      {showsCounter && (
         <View style={styles.notes}>
           <Text variant="note" color="danger" aria-live="polite" style={styles.problem}>
             {problem}
           </Text>
-          {showsCounter && (
-            <Text variant="note" color={excess > 0 ? 'danger' : 'muted'}>
-              {count.toLocaleString()} / {limit.toLocaleString()}
-            </Text>
-          )}
+          <Text variant="note" color={excess > 0 ? 'danger' : 'muted'}>
+            {count.toLocaleString()} / {limit.toLocaleString()}
+          </Text>
         </View>
       )}
     </View>

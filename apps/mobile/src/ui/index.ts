@@ -17,7 +17,7 @@ export { Spinner } from './Spinner';
 export { StateMessage } from './StateMessage';
 export { Span, Text } from './Text';
 export { FIELD_SHAPE, TextField } from './TextField';
-export { ON_COLOR, RADIUS, SPACE, TARGET, TYPE, useTheme, type Tone } from './theme';
+export { ON_COLOR, RADIUS, SPACE, TARGET, TYPE, useTheme } from './theme';
 export { formatDate, formatMoment, formatWait, formatWhen } from './time';
 export { Touchable } from './Touchable';
 export { UiRoot } from './UiRoot';
