@@ -2,7 +2,7 @@
 import { DAY_MS, HOUR_MS } from '@aside/contract';
 import { createGate } from '@aside/stand-ins';
 import { mintAuthority, MONTH_MS } from '@aside/stand-ins/stores';
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { startRig } from './test-rig';
 
 const rig = await startRig();
@@ -138,9 +138,10 @@ it.each(['apple', 'google'] as const)('loses no %s payment to a database fault',
   const subscription = rig[name].subscribe({ accountToken: buyer.accountToken });
   const notification = await subscription.notification();
   await pass();
-  const write = vi.spyOn(server.services.storage, 'write').mockRejectedValue(new Error('Down'));
+  const { schema } = server.services.storage.db;
+  await schema.alterTable('subscriptions').renameTo('lost').execute();
   const replies = [await buyer.claim(subscription), await post(notification)];
-  write.mockRestore();
+  await schema.alterTable('lost').renameTo('subscriptions').execute();
   // Neither a 200, on which the phone would finish the purchase, nor a 4xx, which is not retried.
   expect(replies.map(reply => reply.status)).toEqual([503, 503]);
   await notify(notification);

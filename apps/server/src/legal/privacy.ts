@@ -39,7 +39,8 @@ export function privacyPolicy(contact: string | undefined): Html {
     <p>
       In the app, History deletes one request or all of them, and Account has Delete account. Their
       cards stop working at once, and the data is erased within minutes. A bubble that has already
-      been delivered stays in that chat.
+      been delivered stays in that chat. The store's id for a subscription is kept, with no link to
+      you, so that you can restore it.
     </p>
     ${contactSection(contact)}
   </article>`;
