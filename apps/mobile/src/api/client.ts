@@ -26,14 +26,14 @@ const HEALTH_TIMEOUT_MS = 5 * SECOND_MS;
 /** A store that never answers must not keep a new session from being used. */
 const RESTORE_PATIENCE_MS = 10 * SECOND_MS;
 
-export interface ApiOptions {
+interface ApiOptions {
   serverUrl: string;
   fetch: Fetch;
   secureStore: SecureStore;
   billing: Ledger;
 }
 
-export type ApiEvent =
+type ApiEvent =
   /** After every call: whether the server answered. */
   | { type: 'reach'; reached: boolean }
   /** A call changed the user. */
@@ -41,7 +41,7 @@ export type ApiEvent =
   /** A request ended or was refused for quota, so the count may have changed. */
   | { type: 'usage' };
 
-export interface PollOptions {
+interface PollOptions {
   /** Seconds for which the server may hold the reply. */
   wait?: number;
   after?: number;

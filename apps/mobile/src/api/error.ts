@@ -4,7 +4,7 @@ export const OFFLINE_MESSAGE = 'No connection';
 export const UNEXPECTED_MESSAGE = 'Something went wrong. Try again.';
 
 /** `offline`: the server did not answer, though it may have acted. `aborted`: the caller's signal. */
-export type ApiErrorCode = ErrorCode | 'offline' | 'aborted';
+type ApiErrorCode = ErrorCode | 'offline' | 'aborted';
 
 /** All that the client rejects with. Its message is fit to show. */
 export class ApiError extends Error {

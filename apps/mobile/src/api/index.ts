@@ -3,7 +3,7 @@ import { environment } from '../device/environment';
 import { secureStore } from '../device/secure-store';
 import { createApi } from './client';
 
-export { hasEnded, type Api } from './client';
+export { hasEnded } from './client';
 export { ApiError, hasCode, messageOf, OFFLINE_MESSAGE } from './error';
 
 export const api = createApi({

@@ -9,7 +9,7 @@ const TIMEOUT_MS = 30 * SECOND_MS;
 export type Ledger = Pick<Billing, 'entitlements' | 'finish'>;
 
 /** Sends the call as some user. */
-export type Post = (call: Call) => Promise<Me>;
+type Post = (call: Call) => Promise<Me>;
 
 /**
  * A renewal that lapsed while the app was shut is refused for ever, and while it is unfinished the

@@ -9,7 +9,7 @@ interface SessionOptions {
   prepare(session: Session): Promise<void>;
 }
 
-export interface SessionKeeper {
+interface SessionKeeper {
   /** The session to call with, made on first use. */
   current(): Promise<Session>;
   /** The session to retry with after a 401. */

@@ -1,6 +1,6 @@
 import { APP_SCHEME } from '@aside/contract';
 
-export type AppLink =
+type AppLink =
   | { type: 'upgrade' | 'account' | 'settings' }
   /** A page that the iOS extension cannot open by itself. */
   | { type: 'open'; url: string };

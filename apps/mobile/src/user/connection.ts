@@ -5,7 +5,7 @@ import type { Connectivity } from '../device/connectivity/types';
 
 const LONGEST_PAUSE_MS = 8 * SECOND_MS;
 
-export interface ConnectionState {
+interface ConnectionState {
   online: boolean;
   /** Follows the network and the server's answers, until the returned function is called. */
   watch(): () => void;
