@@ -1,6 +1,5 @@
 import { APP_NAME } from '@aside/contract';
 import type { ReactElement } from 'react';
-import './page.css';
 import { Phone } from '../phone/Phone';
 import { useSheet } from '../phone/sheets';
 import { dispatch, useScreen } from '../phone/use-screen';
@@ -9,6 +8,7 @@ import { DemoNote } from './DemoNote';
 import { Glyph } from './Glyph';
 import mark from './mark.svg';
 import { startOver } from './start-over';
+import './page.css';
 
 export function Page(): ReactElement {
   const isWaiting = useSheet(state => state.open !== null);
