@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { expireMedia } from '../media/media';
 import type { Services } from '../services';
 import { changeUser } from '../sessions/users';
@@ -5,7 +6,8 @@ import { blank, CONTENT_TABLES } from '../storage/blank';
 import type { Db } from '../storage/schema';
 
 /** Small enough that no other request waits long for the database. */
-const BATCH = 100;
+const BATCH = 25;
+const PAUSE_MS = 10;
 
 /** Their cards and reports go with them. */
 export async function eraseRequests(trx: Db, ids: string[]): Promise<void> {
@@ -86,7 +88,12 @@ export function createErasureSweep(services: Services): () => Promise<void> {
   // The last process may have died between erasing and scrubbing.
   let needsScrub = true;
   return async () => {
-    while (!services.board.isDraining && (await eraseSome(services))) needsScrub = true;
-    if (needsScrub) needsScrub = !(await services.storage.scrub());
+    while (!services.board.isDraining) {
+      const hasErased = await eraseSome(services);
+      // After every batch, as a long log would take long to fold back, with everyone waiting.
+      if (hasErased || needsScrub) needsScrub = !(await services.storage.scrub());
+      if (!hasErased) return;
+      await sleep(PAUSE_MS);
+    }
   };
 }

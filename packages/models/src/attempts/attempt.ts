@@ -1,5 +1,5 @@
 import type { Draft } from '../citations/draft';
-import type { Line } from '../providers/adapter';
+import type { Line, Skim } from '../providers/adapter';
 import { Exchange, toDispatch, type Listener } from './exchange';
 import { asFault, Fault } from './faults';
 import type { Pool } from './pool';
@@ -37,14 +37,14 @@ export async function attempt<Result>(
     draft.flush();
   }
 
-  function fetchFor(onEvent?: Listener['onEvent']): typeof fetch {
+  function fetchFor(onEvent?: Listener['onEvent'], skim?: Skim): typeof fetch {
     return async (address, init) => {
       const request = await toDispatch(address, init);
       const dispatcher = await pool.dispatcher();
       if (fault) throw fault;
       // Counted from here, so that loading an SDK is not held against the provider.
       if (silenceMs) silence ??= setTimeout(() => fail(new Fault('silent')), silenceMs);
-      exchange = new Exchange({ onEvent, onProgress, onFault: fail });
+      exchange = new Exchange({ onEvent, skim, onProgress, onFault: fail });
       dispatcher.dispatch(request, exchange);
       return exchange.response;
     };

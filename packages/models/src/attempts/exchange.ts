@@ -1,6 +1,6 @@
-import { StringDecoder } from 'node:string_decoder';
-import { createParser } from 'eventsource-parser';
+import { createParser, type EventSourceMessage } from 'eventsource-parser';
 import type { Dispatcher } from 'undici';
+import type { Skim } from '../providers/adapter';
 import { asFault, Fault } from './faults';
 
 /** Several draft images fit, and a reply that never stops does not fill the memory. */
@@ -11,6 +11,7 @@ const LINGER_MS = 1000;
 export interface Listener {
   /** Unset for a reply that comes whole. Returns true for the final event. */
   onEvent?: ((event: never) => boolean) | undefined;
+  skim?: Skim | undefined;
   /** Once for each network read that brought something. */
   onProgress(): void;
   onFault(fault: Fault): void;
@@ -32,8 +33,8 @@ export class Exchange implements Dispatcher.DispatchHandler {
   private isAnswered = false;
   private hasEnded = false;
   private linger: NodeJS.Timeout | undefined;
-  private readonly decoder = new StringDecoder();
-  private readonly parser = createParser({ onEvent: ({ data }) => this.take(data) });
+  private readonly decoder = new TextDecoder();
+  private readonly parser = createParser({ onEvent: message => this.take(message) });
 
   constructor(private readonly listener: Listener) {
     this.response = new Promise((resolve, reject) => {
@@ -104,17 +105,18 @@ export class Exchange implements Dispatcher.DispatchHandler {
     this.chunks = [];
     if (chunks.length === 0 || this.isAnswered || this.fault) return;
     try {
-      this.parser.feed(this.decoder.write(Buffer.concat(chunks)));
+      this.parser.feed(this.decoder.decode(Buffer.concat(chunks), { stream: true }));
       if (this.events > events) this.listener.onProgress();
     } catch (error) {
       this.abort(asFault(error));
     }
   }
 
-  private take(data: string): void {
-    if (this.isAnswered || !data.startsWith('{')) return;
+  private take(message: EventSourceMessage): void {
+    if (this.isAnswered || !message.data.startsWith('{')) return;
     this.events += 1;
-    if (this.listener.onEvent?.(JSON.parse(data) as never)) this.answer(new Response());
+    const event = this.listener.skim?.(message) ?? JSON.parse(message.data);
+    if (this.listener.onEvent?.(event as never)) this.answer(new Response());
   }
 
   private answer(response: Response): void {

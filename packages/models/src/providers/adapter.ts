@@ -1,9 +1,13 @@
+import type { EventSourceMessage } from 'eventsource-parser';
 import type { Place, Usage } from '../types';
 
 export interface Message {
   role: 'user' | 'assistant';
   content: string;
 }
+
+/** Gives as much of an event as its adapter reads, or undefined to have all of it parsed. */
+export type Skim = (message: EventSourceMessage) => object | undefined;
 
 /** One attempt's way to the provider, and back to the asker. */
 export interface Line {
@@ -13,7 +17,7 @@ export interface Line {
    * For an SDK, when the reply is streamed. The SDK sees an empty reply once `onEvent` has
    * returned true for the final event, which is several times cheaper than its own iterator.
    */
-  streamingFetch<Event>(onEvent: (event: Event) => boolean): typeof fetch;
+  streamingFetch<Event>(onEvent: (event: Event) => boolean, skim?: Skim): typeof fetch;
   onWords(words: string): void;
   onSearch(): void;
 }

@@ -17,6 +17,7 @@ import {
   type TextCall,
 } from './adapter';
 import { openaiClient } from './clients';
+import { skimEvent } from './skim';
 
 /** Perplexity's own item and final event. */
 type Item = ResponseOutputItem | { type: 'search_results'; results?: (Page & { id: number })[] };
@@ -139,7 +140,7 @@ export async function respond(call: TextCall, line: Line, extras: Extras): Promi
       default:
         return false;
     }
-  });
+  }, skimEvent);
   const client = await openaiClient(call, send);
   await client.responses.create(requestFor(call, extras)).asResponse();
   if (!reply) throw new Fault('cut_off');

@@ -1,0 +1,56 @@
+import { setImmediate as tick } from 'node:timers/promises';
+import Database from 'better-sqlite3';
+import { Kysely, SqliteDialect } from 'kysely';
+import { expect, test, vi } from 'vitest';
+import { groupCommits } from './group-commit';
+
+function open(sync) {
+  const sqlite = new Database(':memory:').exec('create table notes (text)');
+  const { write } = groupCommits(
+    sqlite,
+    new Kysely({ dialect: new SqliteDialect({ database: sqlite }) }),
+    sync
+  );
+  return {
+    notes: () => sqlite.prepare('select text from notes').pluck().all(),
+    add: text =>
+      write(async trx => {
+        await trx.insertInto('notes').values({ text }).execute();
+        if (text === 'bad') throw new Error('Refused');
+        return text;
+      }),
+  };
+}
+
+test('writes that arrive during a sync are acknowledged after the next one, which they share', async () => {
+  const finishers = [];
+  const { add } = open(() => new Promise(resolve => finishers.push(resolve)));
+  const first = add('a');
+  await tick();
+  const acknowledged = vi.fn();
+  const later = Promise.all(['b', 'c', 'd'].map(text => add(text).finally(acknowledged)));
+  finishers[0]();
+  await first;
+  await tick();
+  expect(acknowledged).not.toHaveBeenCalled();
+  finishers[1]();
+  expect(await later).toEqual(['b', 'c', 'd']);
+  expect(finishers).toHaveLength(2);
+});
+
+test('a write that throws takes back only its own changes', async () => {
+  const { add, notes } = open(async () => {});
+  const results = await Promise.allSettled(['a', 'bad', 'b'].map(add));
+  expect(results.map(result => result.value ?? result.reason.message)).toEqual([
+    'a',
+    'Refused',
+    'b',
+  ]);
+  expect(notes()).toEqual(['a', 'b']);
+});
+
+test('a failed sync fails its writes, and not the next ones', async () => {
+  const { add } = open(vi.fn().mockRejectedValueOnce(new Error('ENOSPC')).mockResolvedValue());
+  await expect(add('a')).rejects.toThrow('ENOSPC');
+  await expect(add('b')).resolves.toBe('b');
+});

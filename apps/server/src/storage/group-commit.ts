@@ -1,0 +1,61 @@
+import type BetterSqlite from 'better-sqlite3';
+import type { Db } from './schema';
+import type { Storage } from './storage';
+
+/** Does its work, and gives the function that tells its caller how that went. */
+interface Write {
+  run(trx: Db): Promise<() => void>;
+  reject(error: unknown): void;
+}
+
+/**
+ * Writes that arrive while one commit is being synced share the next commit and the next sync. Each
+ * has a savepoint, so one that throws takes back only its own changes.
+ */
+export function groupCommits(
+  sqlite: BetterSqlite.Database,
+  db: Db,
+  sync: () => Promise<void>
+): Pick<Storage, 'write' | 'synced'> {
+  const begin = sqlite.prepare('savepoint write');
+  const keep = sqlite.prepare('release write');
+  const undo = sqlite.prepare('rollback to write');
+  let waiting: Write[] = [];
+  let last = Promise.resolve();
+
+  async function attempt(trx: Db, { run, reject }: Write): Promise<() => void> {
+    begin.run();
+    const reply = await run(trx).catch((error: unknown) => {
+      // A full disk ends the whole transaction.
+      if (!sqlite.inTransaction) throw error;
+      undo.run();
+      return () => reject(error);
+    });
+    keep.run();
+    return reply;
+  }
+
+  async function commit(): Promise<void> {
+    const group = waiting;
+    waiting = [];
+    try {
+      const replies: (() => void)[] = [];
+      await db.transaction().execute(async trx => {
+        for (const write of group) replies.push(await attempt(trx, write));
+      });
+      await sync();
+      for (const reply of replies) reply();
+    } catch (error) {
+      for (const { reject } of group) reject(error);
+    }
+  }
+
+  return {
+    write: work =>
+      new Promise((resolve, reject) => {
+        const run = async (trx: Db): Promise<() => void> => resolve.bind(null, await work(trx));
+        if (waiting.push({ run, reject }) === 1) last = last.then(commit);
+      }),
+    synced: () => last,
+  };
+}
