@@ -60,7 +60,8 @@ export function SendBar({ request, host, prepareImage }: SendBarProps): ReactEle
             key={way}
             small
             variant="tinted"
-            icon={way}
+            // Two icons would not fit on one row of a 320 pt phone.
+            icon={others.length === 1 ? way : undefined}
             label={WAY_NAMES[way]}
             aria-label={`Send as ${way}`}
             busy={attempt.busy && chosen === way}

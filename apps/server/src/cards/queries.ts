@@ -2,6 +2,8 @@ import { DELETED_MESSAGE, SHARE_TOKEN } from '@aside/contract';
 import { ApiError } from '../http/api-error';
 import { expireMedia } from '../media/media';
 import { undeletedRequests } from '../requests/queries';
+import { blank } from '../storage/blank';
+import { prepare } from '../storage/prepare';
 import type { CardRow, Db, RequestRow } from '../storage/schema';
 
 /** All that a card may show of its request. The prompt, photo and owner are left out on purpose. */
@@ -30,19 +32,20 @@ export async function readCard(db: Db, shareToken: string): Promise<SharedCard> 
   return card;
 }
 
-/** Asked on every view of a page, so it is compiled once: that costs more than running it. */
-export function prepareIsShared(db: Db): (shareToken: string) => Promise<boolean> {
-  const query = undeletedRequests(db)
+const sharedRows = prepare((db, { shareToken }: { shareToken: string }) =>
+  undeletedRequests(db)
     .innerJoin('cards', 'cards.requestId', 'requests.id')
-    .where('cards.shareToken', '=', '')
+    .where('cards.shareToken', '=', shareToken)
     .select('requests.seq')
-    .compile();
-  return async shareToken =>
-    (await db.executeQuery({ ...query, parameters: [shareToken] })).rows.length > 0;
+);
+
+/** Asked on every view of a page, so it reads none of the card. */
+export async function isShared(db: Db, shareToken: string): Promise<boolean> {
+  return (await sharedRows(db, { shareToken })).length > 0;
 }
 
 /** A captioned image stays with its request, where only the owner can use it. */
 export async function removeCard(trx: Db, { id, thumbnailKey }: CardRow): Promise<void> {
-  await trx.deleteFrom('cards').where('id', '=', id).execute();
+  await blank(trx, 'cards', 'id', [id]);
   if (thumbnailKey) await expireMedia(trx, 'key', [thumbnailKey]);
 }

@@ -7,7 +7,7 @@ import { sourcesOf } from '../requests/describe';
 import type { Services } from '../services';
 import { describeOpenedCard } from './describe';
 import { cardPage } from './page';
-import { cardDeleted, findCard, prepareIsShared, type SharedCard } from './queries';
+import { cardDeleted, findCard, isShared, type SharedCard } from './queries';
 import { drawTextPicture } from './text-picture';
 
 type Bytes = Buffer<ArrayBuffer>;
@@ -29,7 +29,6 @@ export interface Renderings {
 const RECENT = { maxSize: 24 * 1024 * 1024, ttl: 10 * MINUTE_MS, ttlAutopurge: true };
 
 export function createRenderings({ storage, files, settings }: Services): Renderings {
-  const isShared = prepareIsShared(storage.db);
   const pages = new LRUCache<string, Page>({
     ...RECENT,
     sizeCalculation: ({ plain, gzip }) => plain.length + gzip.length,
@@ -56,7 +55,7 @@ export function createRenderings({ storage, files, settings }: Services): Render
       const key = `${origin} ${shareToken}`;
       const kept = pages.get(key);
       // The database is asked every time, as another process may have deleted the card.
-      if (kept) return (await isShared(shareToken)) ? kept : undefined;
+      if (kept) return (await isShared(storage.db, shareToken)) ? kept : undefined;
 
       const card = await findCard(storage.db, shareToken);
       if (!card) return undefined;
