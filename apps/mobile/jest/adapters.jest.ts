@@ -76,3 +76,30 @@ it('clears one async store and leaves the other', async () => {
   await cache.clear();
   expect([await cache.get('key'), await shared.get('key')]).toEqual([null, 'draft']);
 });
+
+it('keeps a tap for the next opening if the last one closes as the tap is being read', async () => {
+  const { chatHost } = require('../src/device/chat-host');
+  const closing = jest.fn();
+  const close = chatHost.subscribe(closing);
+  phone.messages.report('selected', { url: SERVER_URL });
+  close();
+  await new Promise(setImmediate);
+
+  const next = jest.fn();
+  chatHost.subscribe(next);
+  await new Promise(setImmediate);
+  expect(closing).not.toHaveBeenCalled();
+  expect(next).toHaveBeenCalledWith({ type: 'cardOpened', url: SERVER_URL });
+});
+
+it('does not start an opening at the size in which the last one closed', async () => {
+  const { chatHost } = require('../src/device/chat-host');
+  phone.messages.report('activated', { expanded: true });
+  const close = chatHost.subscribe(() => {});
+  await new Promise(setImmediate);
+  close();
+
+  const next = jest.fn();
+  chatHost.subscribe(next);
+  expect(next).not.toHaveBeenCalled();
+});

@@ -16,7 +16,11 @@ export function createListeners(): Listeners {
     add(listener) {
       listeners.add(listener);
       layout.forEach(event => listener(event));
-      return () => listeners.delete(listener);
+      return () => {
+        listeners.delete(listener);
+        // The next opening has a size of its own.
+        if (listeners.size === 0) layout.clear();
+      };
     },
     emit(event) {
       if (event.type === 'presented' || event.type === 'keyboard') layout.set(event.type, event);

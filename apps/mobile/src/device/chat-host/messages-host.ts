@@ -12,6 +12,7 @@ type StagedCard = Pick<Card, 'url' | 'model'>;
 
 export function createMessagesHost(): ChatHost {
   const listeners = createListeners();
+  const waiting: MessagesEvent[] = [];
   let requested: Presentation | null = null;
 
   function present(presentation: Presentation): void {
@@ -45,7 +46,11 @@ export function createMessagesHost(): ChatHost {
   }
 
   async function takeEvents(): Promise<void> {
-    if (!listeners.isEmpty()) (await Messages.takeEvents()).forEach(handle);
+    if (listeners.isEmpty()) return;
+    const taken = await Messages.takeEvents();
+    waiting.push(...taken);
+    // If the last opening's root went in the meantime, they are for the next one.
+    if (!listeners.isEmpty()) waiting.splice(0).forEach(handle);
   }
 
   async function insertCard({ card, imageUrl }: Outgoing): Promise<void> {
