@@ -10,7 +10,9 @@ function project(platform, testMatch) {
       '\\.(m?js|tsx?)$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }],
     },
     // pnpm keeps every package under node_modules/.pnpm, and these ship as source or ES modules.
-    transformIgnorePatterns: ['node_modules/(?!\\.pnpm/|@?react-native|@bugsnag|expo|uuid)'],
+    transformIgnorePatterns: [
+      'node_modules/(?!\\.pnpm/|@?react-native|@bugsnag|expo|uuid|@react-navigation|standard-navigation)',
+    ],
     globalSetup: '<rootDir>/jest/start-server.ts',
   };
 }

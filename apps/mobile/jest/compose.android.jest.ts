@@ -43,3 +43,17 @@ it('delivers a photo with the link that stands in for it', async () => {
     ])
   );
 });
+
+it('closes an open sheet on Back, and Compose itself only after that', async () => {
+  const ui = createPhone().launch();
+  const { BackHandler, DeviceEventEmitter } = require('react-native');
+  const closeActivity = jest.spyOn(BackHandler, 'exitApp').mockImplementation();
+  const pressBack = () => ui.act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+  await press(ui, /^Model:/);
+  await ui.screen.findByRole('radio', { name: /^GPT Image/ });
+
+  await pressBack();
+  expect(closeActivity).not.toHaveBeenCalled();
+  await pressBack();
+  expect(closeActivity).toHaveBeenCalledTimes(1);
+});

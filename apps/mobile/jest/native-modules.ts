@@ -75,6 +75,7 @@ export interface ComposeStandIn extends jest.Mocked<Compose> {
 export function createCompose(): ComposeStandIn {
   const compose: ComposeStandIn = {
     handover: {},
+    isInFront: jest.fn(() => true),
     takeHandover: jest.fn(async () => {
       const { handover } = compose;
       compose.handover = {};

@@ -7,6 +7,8 @@ export type Handover = {
 };
 
 export interface Spec extends TurboModule {
+  /** Whether the person is in Compose, rather than in the app, which shares its runtime. */
+  isInFront(): boolean;
   /** What the Compose activity was opened with. It is given once. */
   takeHandover(): Promise<Handover>;
   /**

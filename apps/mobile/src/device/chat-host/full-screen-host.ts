@@ -5,8 +5,8 @@ import type { ChatHost, HostEvent, Outgoing } from './types';
 interface FullScreenHostOptions {
   /** Hands it to another app, and tells whether it went, as far as is known. */
   hand(outgoing: Outgoing, imageUri: string | null): Promise<boolean>;
-  /** Runs for each new listener, and may give what stops it. */
-  watch?(emit: (event: HostEvent) => void): (() => void) | void;
+  /** Runs for each new listener, and gives what stops it. */
+  watch(emit: (event: HostEvent) => void): () => void;
 }
 
 /** A host with one size and no bubbles of our own: a share sheet, or Android's Compose. */
@@ -17,10 +17,10 @@ export function createFullScreenHost({ hand, watch }: FullScreenHostOptions): Ch
     initialPresentation: 'expanded',
     subscribe(listener) {
       const remove = listeners.add(listener);
-      const stop = watch?.(listeners.emit);
+      const stop = watch(listeners.emit);
       return () => {
         remove();
-        stop?.();
+        stop();
       };
     },
     present() {},

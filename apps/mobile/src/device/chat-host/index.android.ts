@@ -1,4 +1,4 @@
-import { ToastAndroid } from 'react-native';
+import { BackHandler, ToastAndroid } from 'react-native';
 import Compose from '../../specs/NativeComposeAndroid';
 import { shrinkPhoto } from '../photos/shrink';
 import { createFullScreenHost } from './full-screen-host';
@@ -20,6 +20,19 @@ async function passOnHandover(emit: (event: HostEvent) => void): Promise<void> {
   }
 }
 
+/**
+ * Both activities share one list of Back handlers, newest first, so the app's navigator would take
+ * a press that was meant for Compose. Each root adds this, and a sheet opened later still precedes it.
+ */
+function keepBackInCompose(): () => void {
+  const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+    if (!Compose.isInFront()) return false;
+    BackHandler.exitApp();
+    return true;
+  });
+  return () => subscription.remove();
+}
+
 // Neither host reports the keyboard: both activities shrink to make room for it.
 export const chatHost = createFullScreenHost({
   async hand(outgoing, imageUri) {
@@ -28,6 +41,7 @@ export const chatHost = createFullScreenHost({
   },
   watch(emit) {
     void passOnHandover(emit);
+    return keepBackInCompose();
   },
 });
 
@@ -36,4 +50,5 @@ export const shareHost = createFullScreenHost({
     await Compose.share(messageOf(outgoing), imageUri);
     return true;
   },
+  watch: keepBackInCompose,
 });
