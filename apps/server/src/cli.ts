@@ -16,10 +16,7 @@ function wholeNumber(text: string): number {
   return Number(text);
 }
 
-const program = new Command('aside')
-  .description(description)
-  .version(version)
-  .enablePositionalOptions();
+const program = new Command('aside').description(description).version(version);
 
 program
   .command('serve')
@@ -69,8 +66,6 @@ program
   .command('takedown')
   .description('remove a card')
   .argument('<card>', 'its link or share token')
-  // One token in 64 begins with a dash.
-  .allowUnknownOption()
   .action((card: string) =>
     withStorage(async storage => {
       if (!(await takeDown(storage, card))) throw new SetupError('There is no such card.');

@@ -45,7 +45,7 @@ async function takePlace(
 
 /** Commits a purchase or a restore for this user, and gives the subscription's id. */
 export async function claimPurchase(
-  { storage, settings, clock, log }: Services,
+  { storage, settings, clock, log, sign }: Services,
   stores: Stores,
   user: UserRow,
   { store, proof }: Purchase
@@ -53,7 +53,7 @@ export async function claimPurchase(
   const client = await stores.client(store);
   const { key, snapshot: signed } = await client.openProof(proof);
   const allowance = {
-    key: `purchases ${user.id}`,
+    key: `purchases ${sign(user.id)}`,
     limit: settings.ASIDE_PURCHASES_PER_HOUR,
     periodMs: HOUR_MS,
     refusal: 'Too many purchases and restores. Try again later.',

@@ -65,6 +65,12 @@ async function findVariant(
   return row?.shareToken;
 }
 
+/** Throws if the request has been deleted meanwhile, and keeps it from that until the commit. */
+async function holdRequest(trx: Db, { userId, id }: RequestRow): Promise<void> {
+  await lockUser(trx, userId);
+  await readRequest(trx, userId, id);
+}
+
 /** The same input gives the same card, until that one is revoked. */
 export async function createCard(
   services: Services,
@@ -79,6 +85,13 @@ export async function createCard(
   const shownKey = input.imageKey ?? request.imageKey;
   const image = shownKey === null ? null : await readShownImage(services, request, shownKey);
   const variant = image?.variant ?? 'text';
+  // Even a second copy of a caption must be erased with the request.
+  if (image) {
+    await storage.write(async trx => {
+      await holdRequest(trx, request);
+      await keepMedia(trx, [image.imageKey], request.id);
+    });
+  }
   const existing = await findVariant(storage.db, request.id, variant);
   if (existing) return readCard(storage.db, existing);
 
@@ -97,15 +110,13 @@ export async function createCard(
   };
 
   return storage.write(async trx => {
-    // With the owner locked, look again for a deletion or a second tap that came meanwhile.
-    await lockUser(trx, userId);
-    await readRequest(trx, userId, request.id);
+    await holdRequest(trx, request);
+    // A second tap may have made the card meanwhile.
     const rival = await findVariant(trx, request.id, variant);
     if (!rival) await trx.insertInto('cards').values(row).execute();
-    if (row.imageKey && row.thumbnailKey) {
-      await (rival
-        ? expireMedia(trx, 'key', [row.thumbnailKey])
-        : keepMedia(trx, [row.imageKey, row.thumbnailKey], request.id));
+    if (row.thumbnailKey) {
+      const keys = [row.thumbnailKey];
+      await (rival ? expireMedia(trx, 'key', keys) : keepMedia(trx, keys, request.id));
     }
     return readCard(trx, rival ?? row.shareToken);
   });

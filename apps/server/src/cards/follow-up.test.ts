@@ -1,7 +1,7 @@
 import type { NewRequest } from '@aside/contract';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { startTestServer, type TestServer, type TestUser } from '../testing';
-import { colorOf, makeCard, plainJpeg, shareImage, shareText } from './test-cards';
+import { colorOf, makeCard, solidJpeg, shareImage, shareText } from './test-cards';
 
 let server: TestServer;
 beforeAll(async () => {
@@ -24,7 +24,7 @@ describe('a follow-up on a card', () => {
     const { card } = await shareText(server, sender, 'Shown answer.[1]', {
       prompt: 'later secret',
       followUpRequest: earlier.request.id,
-      inputImageKey: await sender.upload(await plainJpeg('green')),
+      inputImageKey: await sender.upload(await solidJpeg('green')),
       location: { lat: 48.857, lng: 2.352, accuracyM: 30 },
     });
 

@@ -41,7 +41,9 @@ export function publicRoutes({ storage }: Services, renderings: Renderings): Rou
   });
   // The busiest route has nothing to validate, and a plain Response is the quickest to send.
   routes.on('GET', ['/c/:shareToken', '/c/:shareToken/'], async c => {
-    const page = await renderings.page(c.get('origin'), c.req.param('shareToken'));
+    // A link at the end of a sentence often takes its punctuation along.
+    const shareToken = c.req.param('shareToken').replace(/[^\w-].*/s, '');
+    const page = await renderings.page(c.get('origin'), shareToken);
     if (!page) return c.body(DELETED_PAGE, 410, PAGE_HEADERS);
     return TAKES_GZIP.test(c.env.incoming.headers['accept-encoding'] ?? '')
       ? new Response(page.gzip, { headers: { ...GZIP_HEADERS } })

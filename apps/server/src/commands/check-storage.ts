@@ -1,11 +1,10 @@
 import { v4 as uuid } from 'uuid';
-import { createLog } from '../log';
 import { openFileStore } from '../media/open';
 import type { Settings } from '../settings/settings';
 import { openStorage } from '../storage/open';
 
 async function tryDatabase(settings: Settings): Promise<void> {
-  const storage = await openStorage(settings, createLog('silent'));
+  const storage = await openStorage(settings);
   await storage.close();
 }
 
@@ -37,7 +36,7 @@ export async function checkStorage(
       await check(settings);
       print(`ok    ${name} (${setting})`);
     } catch (error) {
-      print(`FAIL  ${name}: ${String(error)}. Check ${setting}.`);
+      print(`FAIL  ${name}: ${(error as Error).message}. Check ${setting}.`);
       isWell = false;
     }
   }

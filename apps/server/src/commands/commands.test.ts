@@ -12,11 +12,20 @@ import { test } from '../testing/fixtures';
 
 test('a bad value in .env stops the start, and is named', async ({ folder }) => {
   writeFileSync(join(folder, '.env'), 'ASIDE_PORT=eighty\nASIDE_OPENAI_API_KEY=sk-1\n');
-  const { code, stderr } = await runCommand(['serve'], {}, folder);
+  const { code, stderr } = await runCommand(['serve'], { ASIDE_PORT: '' }, folder);
   expect(code).toBe(1);
   expect(stderr).toMatch(
     /^ASIDE_OPENAI_API_KEY is not a setting.*\nASIDE_PORT must be a whole number.*\n$/
   );
+});
+
+test('a data folder that cannot be opened is named', async ({ folder }) => {
+  writeFileSync(join(folder, 'file'), '');
+  const { code, stderr } = await runCommand(['serve'], { ASIDE_DATA_DIR: 'file' }, folder);
+  expect([code, stderr]).toEqual([
+    1,
+    expect.stringMatching(/^ASIDE_DATA_DIR cannot be opened: .*\n$/),
+  ]);
 });
 
 test('a port that is taken is named', async ({ server, folder }) => {

@@ -1,15 +1,20 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
-import { createLog } from '../log';
 import { readEnvFile } from '../settings/env-file';
-import { parseSettings, SetupError, unknownSettings, type Settings } from '../settings/settings';
+import {
+  givenValues,
+  parseSettings,
+  SetupError,
+  unknownSettings,
+  type Settings,
+} from '../settings/settings';
 import { openStorage } from '../storage/open';
 import { SQLITE_FILE } from '../storage/sqlite';
 import type { Storage } from '../storage/storage';
 
 /** From the environment, and then from `.env` in the working folder. */
 export function loadSettings(): Settings {
-  const env = { ...readEnvFile('.env'), ...process.env };
+  const env = { ...readEnvFile('.env'), ...givenValues(process.env) };
   for (const name of unknownSettings(env))
     console.warn(`${name} is not a setting, and is ignored.`);
   return parseSettings(env);
@@ -23,6 +28,6 @@ export async function withStorage(
   if (!settings.ASIDE_DATABASE_URL && !existsSync(join(settings.ASIDE_DATA_DIR, SQLITE_FILE))) {
     throw new SetupError(`ASIDE_DATA_DIR (${settings.ASIDE_DATA_DIR}) holds no database`);
   }
-  const storage = await openStorage(settings, createLog('silent'));
+  const storage = await openStorage(settings);
   await work(storage, settings).finally(() => storage.close());
 }

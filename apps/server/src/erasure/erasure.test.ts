@@ -95,3 +95,26 @@ test('no byte of a deleted account is left, even if the server restarts first', 
   expect(traces.filter(trace => bytes.includes(trace))).toEqual([]);
   expect(await prompts(other)).toHaveLength(40);
 });
+
+test('an image that cannot be removed holds up no other erasure, and goes when it can', async ({
+  server,
+  user,
+}) => {
+  const { files } = server.services;
+  const [stuck, other] = [
+    await user.upload(await plainJpeg()),
+    await user.upload(await plainJpeg()),
+  ];
+  await user.ask({ prompt: 'walrus-question' });
+  const { remove } = files;
+  files.remove = key => (key === stuck ? Promise.reject(new Error('Refused')) : remove(key));
+  await user.call('DELETE', '/me');
+  await server.sweep();
+  expect([await files.get(other), folderBytes(server.dataDir).includes('walrus')]).toEqual([
+    undefined,
+    false,
+  ]);
+  files.remove = remove;
+  await server.sweep();
+  expect(await files.get(stuck)).toBeUndefined();
+});

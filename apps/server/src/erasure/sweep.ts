@@ -1,9 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { expireMedia } from '../media/media';
+import { expireMedia, releaseMedia } from '../media/media';
 import type { Services } from '../services';
 import { changeUser } from '../sessions/users';
 import { blank, CONTENT_TABLES } from '../storage/blank';
 import type { Db } from '../storage/schema';
+import { removeExpiredFiles } from './files';
 
 /** Small enough that no other request waits long for the database. */
 const BATCH = 25;
@@ -11,7 +12,7 @@ const PAUSE_MS = 10;
 
 /** Their cards and reports go with them. */
 export async function eraseRequests(trx: Db, ids: string[]): Promise<void> {
-  await expireMedia(trx, 'requestId', ids);
+  await releaseMedia(trx, ids);
   for (const table of CONTENT_TABLES) await blank(trx, table, 'requestId', ids);
   await trx.deleteFrom('requests').where('id', 'in', ids).execute();
 }
@@ -48,18 +49,15 @@ async function eraseUserBatch(trx: Db, id: string, now: number): Promise<void> {
     .where('seq', '<=', user.clearedSeq)
     .limit(BATCH)
     .execute();
-  if (requests.length > 0)
-    return eraseRequests(
-      trx,
-      requests.map(request => request.id)
-    );
+  const ids = requests.map(request => request.id);
+  if (ids.length > 0) return eraseRequests(trx, ids);
   return user.tokenHash === null
     ? eraseAccountBatch(trx, id)
     : changeUser(trx, id, { erasingSince: null });
 }
 
 /** Does a little of whatever is waiting. False means that there was nothing. */
-async function eraseSome({ storage, files, clock }: Services): Promise<boolean> {
+async function eraseSome({ storage, clock }: Services): Promise<boolean> {
   const now = clock.now();
   const user = await storage.db
     .selectFrom('users')
@@ -69,18 +67,7 @@ async function eraseSome({ storage, files, clock }: Services): Promise<boolean> 
     .limit(1)
     .executeTakeFirst();
   if (user) await storage.write(trx => eraseUserBatch(trx, user.id, now));
-
-  const media = await storage.db
-    .selectFrom('media')
-    .select('key')
-    .where('expiresAt', '<=', now)
-    .limit(BATCH)
-    .execute();
-  const keys = media.map(row => row.key);
-  for (const key of keys) await files.remove(key);
-  if (keys.length > 0)
-    await storage.write(trx => trx.deleteFrom('media').where('key', 'in', keys).execute());
-  return user !== undefined || keys.length > 0;
+  return user !== undefined;
 }
 
 /** What is left to erase is all in the database, so a restart carries on where this stopped. */
@@ -92,7 +79,7 @@ export function createErasureSweep(services: Services): () => Promise<void> {
       const hasErased = await eraseSome(services);
       // After every batch, as a long log would take long to fold back, with everyone waiting.
       if (hasErased || needsScrub) needsScrub = !(await services.storage.scrub());
-      if (!hasErased) return;
+      if (!(await removeExpiredFiles(services)) && !hasErased) return;
       await sleep(PAUSE_MS);
     }
   };

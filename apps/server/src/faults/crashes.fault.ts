@@ -2,7 +2,10 @@ import { execFileSync } from 'node:child_process';
 import { DAY_MS, LIMITS } from '@aside/contract';
 import { createGate, startProviderStandIns } from '@aside/stand-ins';
 import { expect, onTestFinished } from 'vitest';
+import { spend } from '../http/allowance';
+import { createLog } from '../log';
 import { LEASE_MS } from '../requests/leases';
+import { openPostgres } from '../storage/postgres';
 import { createCall, createUser, providerEnv } from '../testing';
 import { createDatabase, startPostgres } from '../testing/cluster/postgres';
 import { test } from '../testing/fixtures';
@@ -151,4 +154,25 @@ test('a full disk gives 503, and the server recovers when there is room', async 
   expect([...load.refusals]).toEqual([503]);
   await server.stop();
   await load.audit((await reopenLater(serve, env)).call);
+});
+
+test('PostgreSQL frees the locks of a process that goes quiet in a transaction', async () => {
+  const postgres = await startPostgres();
+  const storage = await openPostgres(await createDatabase(postgres.url), createLog('silent'), true);
+  try {
+    const allowance = { key: 'shared', limit: 1, periodMs: DAY_MS, refusal: 'Spent' };
+    const [locked, resumed] = [createGate(), createGate()];
+    const quiet = storage.write(async trx => {
+      await spend(trx, allowance, 0);
+      locked.open();
+      await resumed.opened;
+    });
+    await locked.opened;
+    await storage.write(trx => spend(trx, allowance, 0));
+    resumed.open();
+    await expect(quiet).rejects.toThrow();
+  } finally {
+    await storage.close();
+    await postgres.close();
+  }
 });

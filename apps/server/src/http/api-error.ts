@@ -4,6 +4,7 @@ import { HTTPException } from 'hono/http-exception';
 import type { ZodError } from 'zod';
 import type { Log } from '../log';
 import { isoTime } from '../time';
+import type { HttpEnv } from './routes';
 
 interface Timing {
   resetAt?: number;
@@ -31,18 +32,20 @@ export function invalidInput({ issues }: ZodError): ApiError {
 }
 
 /** A fault of ours is always `unavailable`: a 401 would make the phone drop its account. */
-function toApiError(err: Error, c: Context, log: Log): ApiError {
+function toApiError(err: Error, c: Context<HttpEnv>, log: Log): ApiError {
   if (err instanceof ApiError) return err;
   if (err instanceof HTTPException && err.status < 500) {
     const isWrongType = err.status === 415;
     const message = isWrongType ? 'Content-Type: must be application/json' : err.message;
     return new ApiError('invalid_request', message);
   }
-  log.error({ err, method: c.req.method, route: c.req.routePath }, 'A call failed');
+  // A client that hung up in the middle of its body is no fault of ours.
+  if (err !== c.env.incoming.errored)
+    log.error({ err, method: c.req.method, route: c.req.routePath }, 'A call failed');
   return unavailable();
 }
 
-export function replyWithError(err: Error, c: Context, log: Log): Response {
+export function replyWithError(err: Error, c: Context<HttpEnv>, log: Log): Response {
   const { code, message, timing } = toApiError(err, c, log);
   const body: ErrorBody = { error: { code, message } };
   if (timing.resetAt !== undefined) body.error.resetAt = isoTime(timing.resetAt);

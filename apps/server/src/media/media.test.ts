@@ -1,3 +1,4 @@
+import { request } from 'node:http';
 import { DAY_MS } from '@aside/contract';
 import sharp from 'sharp';
 import { expect } from 'vitest';
@@ -106,4 +107,52 @@ test('uploads are limited by the hour', async ({ serve }) => {
   expect((await user.call('POST', '/media', await plainJpeg())).body.error.code).toBe(
     'rate_limited'
   );
+});
+
+test.for([0, 1])(
+  'a photo used twice stays until both requests go, number %i first',
+  async (first, { server, user }) => {
+    const inputImageKey = await user.upload(await plainJpeg());
+    const requests = [await user.ask({ inputImageKey }), await user.ask({ inputImageKey })];
+    async function isKeptWithout({ id }) {
+      await user.call('DELETE', `/requests/${id}`);
+      await server.sweep();
+      return (await server.services.files.get(inputImageKey)) !== undefined;
+    }
+    expect(await isKeptWithout(requests[first])).toBe(true);
+    expect(await isKeptWithout(requests[1 - first])).toBe(false);
+  }
+);
+
+test('deleting an edit leaves the image that it was made from', async ({ server, user }) => {
+  const { imageUrl } = (await user.ask({ model: 'image_a' })).response;
+  const edit = await user.ask({
+    model: 'image_a',
+    inputImageKey: new URL(imageUrl).pathname.split('/').at(-1),
+  });
+  await user.call('DELETE', `/requests/${edit.id}`);
+  await server.sweep();
+  expect((await server.call('GET', imageUrl)).status).toBe(200);
+});
+
+test('uploads past the number held at once are refused before they are read', async ({ serve }) => {
+  const server = await serve({ env: { ASIDE_UPLOADS_AT_ONCE: '1' } });
+  const user = await server.newUser();
+  const headers = { authorization: `Bearer ${user.token}`, 'content-length': 1000 };
+  const stalled = [1, 2, 3].map(() =>
+    request(`${server.url}/media`, { method: 'POST', headers }).on('error', () => {})
+  );
+  for (const upload of stalled) upload.write('start');
+  const reply = await new Promise(resolve =>
+    stalled.forEach(upload => upload.on('response', resolve))
+  );
+  expect(reply.statusCode).toBe(429);
+
+  for (const upload of stalled) upload.destroy();
+  await expect
+    .poll(async () => (await user.call('POST', '/media', await plainJpeg())).status, {
+      timeout: 20_000,
+    })
+    .toBe(201);
+  expect(server.logs.filter(line => JSON.parse(line).level >= 50)).toEqual([]);
 });

@@ -35,12 +35,13 @@ export async function findMedia(db: Db, key: string, now: number): Promise<Media
   return liveMedia(db, now).selectAll().where('key', '=', key).executeTakeFirst();
 }
 
-/** Keeps these images for as long as the request exists. */
+/** Keeps these images for as long as the request exists, unless another keeps them already. */
 export async function keepMedia(trx: Db, keys: string[], requestId: string): Promise<void> {
   await trx
     .updateTable('media')
     .set({ requestId, expiresAt: null })
     .where('key', 'in', keys)
+    .where('requestId', 'is', null)
     .execute();
 }
 
@@ -51,4 +52,24 @@ export async function expireMedia(
   values: string[]
 ): Promise<void> {
   await trx.updateTable('media').set({ expiresAt: 0 }).where(by, 'in', values).execute();
+}
+
+/** Lets go of these requests' images. One that another request has attached passes to that one. */
+export async function releaseMedia(trx: Db, requestIds: string[]): Promise<void> {
+  await trx
+    .updateTable('media')
+    .set(eb => ({
+      requestId: eb.fn.coalesce(
+        eb
+          .selectFrom('requests')
+          .select('id')
+          .whereRef('inputImageKey', '=', 'media.key')
+          .where('id', 'not in', requestIds)
+          .limit(1),
+        'media.requestId'
+      ),
+    }))
+    .where('requestId', 'in', requestIds)
+    .execute();
+  await expireMedia(trx, 'requestId', requestIds);
 }

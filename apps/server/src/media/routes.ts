@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { spend } from '../http/allowance';
 import { ApiError } from '../http/api-error';
 import { createRoutes, ERRORS, JPEG, json, type Routes } from '../http/routes';
+import { createSeats } from '../http/seats';
 import { findRequest } from '../requests/queries';
 import type { Services } from '../services';
 import { signedIn } from '../sessions/signed-in';
@@ -14,6 +15,11 @@ import { isSigned } from './signed-url';
 export function mediaRoutes(services: Services): Routes {
   const { storage, settings, files, clock } = services;
   const routes = createRoutes();
+  const seat = createSeats({
+    inAll: settings.ASIDE_UPLOADS_AT_ONCE,
+    perUser: settings.ASIDE_UPLOADS_AT_ONCE_PER_USER,
+    refusal: 'Too many photos are being uploaded. Try again in a moment.',
+  });
 
   async function isUndeleted(key: string): Promise<boolean> {
     const media = await findMedia(storage.db, key, clock.now());
@@ -38,10 +44,12 @@ export function mediaRoutes(services: Services): Routes {
         periodMs: HOUR_MS,
         refusal: 'Too many photos were uploaded. Try again later.',
       };
-      await storage.write(trx => spend(trx, allowance, clock.now()));
-      const bytes = Buffer.from(await c.req.arrayBuffer());
-      const photo = await cleanUpload(bytes, settings.ASIDE_PHOTO_PIXELS);
-      return c.json({ key: await saveMedia(services, id, photo) }, 201);
+      const key = await seat(id, async () => {
+        await storage.write(trx => spend(trx, allowance, clock.now()));
+        const bytes = Buffer.from(await c.req.arrayBuffer());
+        return saveMedia(services, id, await cleanUpload(bytes, settings.ASIDE_PHOTO_PIXELS));
+      });
+      return c.json({ key }, 201);
     }
   );
 

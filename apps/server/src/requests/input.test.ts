@@ -97,3 +97,11 @@ test("another user's request does not exist, and is not harmed", async ({ server
   expect((await user.finish(id)).status).toBe('done');
   expect((await other.me()).quota.used).toBe(0);
 });
+
+test("a phone's odd time zone does not stop its question", async ({ user }) => {
+  await user.call('PATCH', '/me', { timezone: 'Asia/Tokyo' });
+  for (const timezone of ['GMT+05:30', 'Etc/Unknown', 'America/Not_Yet']) {
+    expect((await user.ask({ timezone })).status).toBe('done');
+  }
+  expect((await user.me()).timezone).toBe('Asia/Tokyo');
+});

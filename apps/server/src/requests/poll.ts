@@ -1,6 +1,6 @@
-import { SECOND_MS, type DraftUpdate } from '@aside/contract';
+import type { DraftUpdate } from '@aside/contract';
 import type { ServerResponse } from 'node:http';
-import { ApiError } from '../http/api-error';
+import { createSeats } from '../http/seats';
 import type { Services } from '../services';
 import { readRequest, type ListedRequest } from './queries';
 
@@ -42,29 +42,11 @@ async function poll(
 
 /** Gives a function that answers polls, within the limits on how many are held at once. */
 export function createPoller(services: Services): (input: Poll) => Promise<PollResult> {
-  const { ASIDE_HELD_POLLS, ASIDE_HELD_POLLS_PER_USER = Infinity } = services.settings;
-  const heldBy = new Map<string, number>();
-  let held = 0;
-
-  function count(userId: string, change: number): void {
-    held += change;
-    const own = (heldBy.get(userId) ?? 0) + change;
-    if (own > 0) heldBy.set(userId, own);
-    else heldBy.delete(userId);
-  }
-
-  return async input => {
-    if (input.waitMs === 0) return poll(services, input);
-    if (held >= ASIDE_HELD_POLLS || (heldBy.get(input.userId) ?? 0) >= ASIDE_HELD_POLLS_PER_USER) {
-      throw new ApiError('rate_limited', 'Too many polls are waiting.', {
-        retryAfterMs: SECOND_MS,
-      });
-    }
-    count(input.userId, 1);
-    try {
-      return await poll(services, input);
-    } finally {
-      count(input.userId, -1);
-    }
-  };
+  const seat = createSeats({
+    inAll: services.settings.ASIDE_HELD_POLLS,
+    perUser: services.settings.ASIDE_HELD_POLLS_PER_USER,
+    refusal: 'Too many polls are waiting.',
+  });
+  return input =>
+    input.waitMs === 0 ? poll(services, input) : seat(input.userId, () => poll(services, input));
 }

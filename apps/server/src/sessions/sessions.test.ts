@@ -95,3 +95,9 @@ test('behind a trusted proxy the limit is per client, and per /64 for IPv6', asy
   expect(await from('2001:db8::2')).toBe(429);
   expect(folderBytes(server.dataDir).includes('203.0.113')).toBe(false);
 });
+
+test("a user's own data may not be cached", async ({ user }) => {
+  for (const path of ['/me', '/history', `/requests/${(await user.ask()).id}`]) {
+    expect((await user.call('GET', path)).headers.get('cache-control')).toBe('no-store');
+  }
+});

@@ -27,6 +27,8 @@ export function signedIn(services: Services): SignedIn {
       const user = await callerOf(c, services);
       if (!user) throw unauthorized();
       c.set('user', user);
+      // A phone's HTTP cache would keep prompts on disk after they are deleted.
+      c.env.outgoing.setHeader('Cache-Control', 'no-store');
       await next();
     },
   };

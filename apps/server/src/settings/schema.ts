@@ -97,7 +97,11 @@ export const settingsSchema = z.object({
     .default('info'),
   ASIDE_TRUSTED_PROXIES: proxies.describe('Whose X-Forwarded-For is believed'),
 
-  ASIDE_DATA_DIR: z.string().default('.aside').describe('SQLite, media and the signing secret'),
+  ASIDE_DATA_DIR: z
+    .string()
+    .regex(/^[^~]/, 'must be written out: only a shell knows what ~ means')
+    .default('.aside')
+    .describe('SQLite, media and the signing secret'),
   ASIDE_DATABASE_URL: z
     .url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' })
     .optional(),
@@ -127,6 +131,8 @@ export const settingsSchema = z.object({
   ASIDE_RUNNING_PER_USER: count().default(8),
   ASIDE_UNCOUNTED_PER_DAY: count().default(50).describe('Cancelled or failed, per free user'),
   ASIDE_UPLOADS_PER_HOUR: count().default(200).describe('Per user'),
+  ASIDE_UPLOADS_AT_ONCE: count().default(100).describe('Per process'),
+  ASIDE_UPLOADS_AT_ONCE_PER_USER: count().optional().describe('Per process'),
   ASIDE_EVENTS_PER_HOUR: count().default(1000).describe('Per user'),
   ASIDE_REPORTS_PER_HOUR: count().default(10).describe('Per user or client address'),
   ASIDE_HELD_POLLS: count().default(20_000).describe('Per process'),
@@ -147,6 +153,7 @@ export const settingsSchema = z.object({
 /** Limits that guard against strangers, and so have no default in local mode. */
 export const PUBLIC_DEFAULTS = {
   ASIDE_HELD_POLLS_PER_USER: '32',
+  ASIDE_UPLOADS_AT_ONCE_PER_USER: '4',
   ASIDE_SESSIONS_PER_HOUR: '30',
   ASIDE_FREE_REQUESTS_PER_DAY: '10000',
 };

@@ -41,6 +41,7 @@ test.for([
   [{ ASIDE_PORT: '80a' }, 'ASIDE_PORT'],
   [{ ASIDE_PORT: '70000' }, 'ASIDE_PORT'],
   [{ ASIDE_FREE_REQUESTS_PER_DAY: '10.000' }, 'ASIDE_FREE_REQUESTS_PER_DAY'],
+  [{ ASIDE_DATA_DIR: '~/aside' }, 'ASIDE_DATA_DIR'],
   [{ ASIDE_HOST: '0.0.0.0' }, 'ASIDE_HOST'],
   [{ ASIDE_PUBLIC_URL: 'https://aside.example' }, 'ASIDE_PUBLIC_URL needs a provider key'],
   [{ ...PUBLIC, ASIDE_PUBLIC_URL: 'aside.example' }, 'ASIDE_PUBLIC_URL must be an https'],

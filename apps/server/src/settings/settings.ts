@@ -57,9 +57,14 @@ function* conflicts(values: SettingValues, isPublic: boolean, hasKey: boolean): 
   yield* billingProblems(values, isPublic);
 }
 
-export function parseSettings(env: Environment): Settings {
+/** An empty value counts as unset. */
+export function givenValues(env: Environment): Environment {
   const trimmed = Object.entries(env).map(([name, value]) => [name, value?.trim()]);
-  const given: Environment = Object.fromEntries(trimmed.filter(([, value]) => value));
+  return Object.fromEntries(trimmed.filter(([, value]) => value));
+}
+
+export function parseSettings(env: Environment): Settings {
+  const given = givenValues(env);
   const isPublic = given.ASIDE_PUBLIC_URL !== undefined;
   const parsed = settingsSchema.safeParse({ ...(isPublic ? PUBLIC_DEFAULTS : {}), ...given });
   if (!parsed.success) {

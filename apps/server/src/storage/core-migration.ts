@@ -138,6 +138,7 @@ const INDEXES: [string, string, string[], string?][] = [
   ['usersErasing', 'users', ['erasingSince'], 'erasingSince'],
   ['requestsByUser', 'requests', ['userId', 'seq']],
   ['requestsRunning', 'requests', ['userId', 'leaseUntil'], 'leaseUntil'],
+  ['requestsByPhoto', 'requests', ['inputImageKey'], 'inputImageKey'],
   ['mediaByUser', 'media', ['userId']],
   ['mediaByRequest', 'media', ['requestId']],
   ['mediaExpiring', 'media', ['expiresAt'], 'expiresAt'],

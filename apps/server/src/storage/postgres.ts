@@ -1,3 +1,4 @@
+import { Socket } from 'node:net';
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Log } from '../log';
@@ -7,21 +8,44 @@ import { openSignals } from './postgres-signals';
 import type { Db, Tables } from './schema';
 import type { Storage } from './storage';
 
-const CONNECT_MS = 3000;
+/** For calls that people wait on, when a machine at either end vanishes with no goodbye. */
+const IMPATIENT: pg.PoolConfig = {
+  // The database frees the locks of a process that went quiet in a transaction.
+  idle_in_transaction_session_timeout: 5000,
+  // pg's own `query_timeout` would put the connection back in the pool with its transaction open.
+  stream() {
+    const socket = new Socket();
+    return socket.setTimeout(15_000, () => socket.destroy(new Error('PostgreSQL went quiet')));
+  },
+};
 
-export async function openPostgres(connectionString: string, log: Log): Promise<Storage> {
-  // Times and counts are all far below 2^53.
-  pg.types.setTypeParser(pg.types.builtins.INT8, Number);
-  pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
-
-  const config = { connectionString, connectionTimeoutMillis: CONNECT_MS, keepAlive: true };
+function connect(config: pg.PoolConfig): Db {
   const pool = new pg.Pool(config);
   // A lost connection also rejects its query. Unheard, these events would end the process.
   pool.on('error', () => undefined);
   pool.on('connect', client => client.on('error', () => undefined));
+  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+}
 
-  const db: Db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
-  await migrate(db);
+/** A migration, a backup or a report may take as long as it needs. */
+export async function openPostgres(
+  connectionString: string,
+  log: Log,
+  isServing: boolean
+): Promise<Storage> {
+  // Times and counts are all far below 2^53.
+  pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+  pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+  const config = {
+    connectionString,
+    connectionTimeoutMillis: 3000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  };
+
+  const migrating = connect(config);
+  await migrate(migrating).finally(() => migrating.destroy());
+  const db = connect(isServing ? { ...config, ...IMPATIENT } : config);
   const signals = await openSignals(config, log);
 
   return {

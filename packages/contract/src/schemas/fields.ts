@@ -36,9 +36,17 @@ function isTimeZone(timeZone: string): boolean {
   return true;
 }
 
+/** What a phone may report that this runtime does not know: a bare offset, or a newer zone. */
+const PHONE_ZONE =
+  /^((GMT|UTC)?[+-][\d:]{1,5}|(Africa|America|Antarctica|Asia|Atlantic|Australia|Etc|Europe|Indian|Pacific)\/[\w/+-]{1,40})$/;
+
+/** Such a zone counts as not given, as refusing it would refuse every question from that phone. */
 export const timezoneField = z
   .string()
-  .refine(isTimeZone, { error: 'must be an IANA time zone, such as Europe/Paris' })
+  .refine(zone => PHONE_ZONE.test(zone) || isTimeZone(zone), {
+    error: 'must be an IANA time zone, such as Europe/Paris',
+  })
+  .transform(zone => (isTimeZone(zone) ? zone : undefined))
   .meta({ example: 'Europe/Paris' });
 
 export const timeField = z.iso.datetime();
