@@ -5,7 +5,7 @@ export type ProviderId = (typeof PROVIDER_IDS)[number];
 
 export interface ProviderAccount {
   key: string;
-  /** As that provider's SDK takes it. Unset means the provider's own address. */
+  /** A base address, in the form that docs/models.md gives. Unset means the provider's own address. */
   url?: string | undefined;
   /** Unset means `url` if that is set, and otherwise the provider's second region. */
   retryUrl?: string | undefined;

@@ -53,6 +53,24 @@ it('fails on an event that is not JSON, rather than skip its words', async () =>
   expect(seen.abort).toHaveBeenCalled();
 });
 
+it.each(['', '\n', '\r\n'])('takes a last event that ends in %j', async ending => {
+  const { exchange, read } = open();
+  await read(FINAL.trim() + ending);
+  exchange.onResponseEnd();
+  expect((await exchange.response).ok).toBe(true);
+});
+
+it.each([
+  ['data: {"isFinal":tr', 'cut_off'],
+  ['data: {"words":"a"}', 'cut_off'],
+  ['event: error\ndata: {"code":"insufficient_quota"}', 'unpaid'],
+])('a stream that ends in %j is %s', async (last, kind) => {
+  const { exchange, read } = open();
+  await read(last);
+  exchange.onResponseEnd();
+  await expect(exchange.response).rejects.toMatchObject({ kind });
+});
+
 it('refuses a line that never ends', async () => {
   const { exchange, read } = open();
   void read(...Array(33).fill(Buffer.alloc(2 ** 20, 'a')));

@@ -1,6 +1,7 @@
 import { createParser, type EventSourceMessage } from 'eventsource-parser';
 import type { Dispatcher } from 'undici';
 import type { Skim } from '../providers/adapter';
+import { parseEvent } from './event';
 import { asFault, Fault } from './faults';
 
 /** Several draft images fit, and a reply that never stops does not fill the memory. */
@@ -97,7 +98,16 @@ export class Exchange implements Dispatcher.DispatchHandler {
   private end(): void {
     this.hasEnded = true;
     clearTimeout(this.linger);
-    if (this.isStream) this.drain();
+    if (!this.isStream) return;
+    this.drain();
+    if (this.isAnswered || this.fault) return;
+    try {
+      // Some servers leave out the blank line that ends their last event.
+      this.parser.feed('\n\n');
+    } catch (error) {
+      // Anything but a Fault is half an event, and the caller reports the cut.
+      if (error instanceof Fault) this.abort(error);
+    }
   }
 
   private drain(): void {
@@ -113,9 +123,10 @@ export class Exchange implements Dispatcher.DispatchHandler {
   }
 
   private take(message: EventSourceMessage): void {
-    if (this.isAnswered || !message.data.startsWith('{')) return;
+    if (this.isAnswered) return;
+    const event = this.listener.skim?.(message) ?? parseEvent(message);
+    if (!event) return;
     this.events += 1;
-    const event = this.listener.skim?.(message) ?? JSON.parse(message.data);
     if (this.listener.onEvent?.(event as never)) this.answer(new Response());
   }
 

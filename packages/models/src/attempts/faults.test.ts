@@ -65,6 +65,39 @@ it.each<[string, ModelId, Step]>([
   ['a run that failed a policy', 'text_b', failed('bio_policy')],
   ['a photo against policy', 'text_b', failed('image_content_policy_violation')],
   ["xAI's 403", 'text_e', http(403, 'Content violates usage guidelines. API key ID: 1')],
+  [
+    "xAI's refusal inside a stream",
+    'text_e',
+    { replay: [{ type: 'error', error: 'Content violates usage guidelines.' }] },
+  ],
+  [
+    'a refusal that is only streamed',
+    'text_b',
+    { replay: [{ type: 'response.refusal.done' }, { type: 'response.completed' }] },
+  ],
+  [
+    'a filter that fails the run',
+    'text_d',
+    {
+      replay: { status: 'failed', output: [], incomplete_details: { reason: 'content_filter' } },
+    },
+  ],
+  [
+    'a refusal that a later count follows',
+    'text_a',
+    {
+      replay: [
+        { type: 'message_delta', delta: { stop_reason: 'refusal' } },
+        { type: 'message_delta', delta: { stop_reason: null }, usage: { output_tokens: 1 } },
+        { type: 'message_stop' },
+      ],
+    },
+  ],
+  [
+    'a safety block with no code',
+    'image_a',
+    http(400, { message: 'Your request was rejected as a result of our safety system.' }),
+  ],
   ['a blocked prompt', 'image_b', { replay: { promptFeedback: { blockReason: 'OTHER' } } }],
   ['a prohibited image', 'image_b', candidate({ finishReason: 'IMAGE_PROHIBITED_CONTENT' })],
   [
@@ -112,7 +145,11 @@ it.each<[string, ModelId, Step]>([
   ['an overload inside a stream', 'text_a', inStream({ type: 'overloaded_error' })],
   ['a run that failed with a 200', 'text_d', failed('server_error')],
   ['a run that the provider cancelled', 'text_d', { replay: { status: 'cancelled', output: [] } }],
-  ['a final event of the wrong shape', 'text_b', { replay: [{ type: 'response.completed' }] }],
+  [
+    'a final event of the wrong shape',
+    'text_b',
+    { replay: [{ type: 'response.completed', response: { output: 7 } }] },
+  ],
 ])('%s is retried', async (_, model, step) => {
   const { standIns, ask } = await startRig();
   standIns.script(step, { text: 'Better.' });

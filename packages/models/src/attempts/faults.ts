@@ -43,7 +43,8 @@ interface Complaint {
   error?: unknown;
 }
 
-const IDENTIFIER = /^[A-Za-z][A-Za-z_.]{2,59}$/;
+/** A bare "error" only names the envelope. */
+const IDENTIFIER = /^(?!error$)[A-Za-z][A-Za-z_.]{2,59}$/;
 
 /**
  * The first match wins. Words come before statuses, which mislead: xAI declines with a 403 and
@@ -52,7 +53,7 @@ const IDENTIFIER = /^[A-Za-z][A-Za-z_.]{2,59}$/;
 const SIGNS: [FaultKind, words: RegExp, ...statuses: number[]][] = [
   [
     'refused',
-    /moderation_blocked|invalid_prompt|policy_violation|(?:bio|cyber)_policy|content_filter|content filtering policy|violat\w+ (?:\w+ )?usage guidelines/i,
+    /moderation_blocked|invalid_prompt|policy_violation|(?:bio|cyber)_policy|content_filter|content filtering policy|rejected .{0,20}safety system|violat\w+ (?:\w+ )?usage guidelines/i,
   ],
   [
     'unpaid',
@@ -82,7 +83,9 @@ function identifier(...values: unknown[]): string | undefined {
 
 /** Reads an SDK's error, or one that came inside a 200. */
 export function faultFrom(complaint: Complaint): Fault {
-  const inner: Complaint = typeof complaint.error === 'object' ? (complaint.error ?? {}) : {};
+  const { error } = complaint;
+  // xAI's `error` is the message itself.
+  const inner: Complaint = typeof error === 'object' ? (error ?? {}) : { message: error };
   const status = typeof complaint.status === 'number' ? complaint.status : undefined;
   const words = [complaint, inner].flatMap(({ code, type, param, message }) => [
     code,
@@ -92,7 +95,7 @@ export function faultFrom(complaint: Complaint): Fault {
   ]);
   return new Fault(kindOf(status, words.join(' ')), {
     status,
-    code: identifier(inner.code, complaint.code, complaint.type, inner.type),
+    code: identifier(inner.code, complaint.code, inner.type, complaint.type),
     param: identifier(inner.param, complaint.param),
   });
 }

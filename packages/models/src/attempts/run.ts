@@ -4,7 +4,7 @@ import { Draft } from '../citations/draft';
 import { historyOf, imagePromptFor, instructionsFor } from '../instructions';
 import { ADAPTERS } from '../providers';
 import type { Adapter, Call, Line } from '../providers/adapter';
-import type { Ask, DraftSink, ModelsOptions, Outcome, Place } from '../types';
+import type { Ask, DraftSink, ModelsOptions, Outcome, Place, Usage } from '../types';
 import { attempt } from './attempt';
 import { Fault } from './faults';
 import type { Pool } from './pool';
@@ -19,11 +19,21 @@ interface Job {
   options: ModelsOptions;
 }
 
+/** The most that a database's integer column holds. */
+const MAX_COUNT = 2 ** 31 - 1;
+
+/** An odd count is dropped, since failing to store it would lose the answer. */
+function countsOf({ tokensIn, tokensOut }: Usage): Usage {
+  const whole = (count: number | null): number | null =>
+    count !== null && Number.isInteger(count) && count >= 0 && count <= MAX_COUNT ? count : null;
+  return { tokensIn: whole(tokensIn), tokensOut: whole(tokensOut) };
+}
+
 async function draw(adapter: Adapter, call: Call, line: Line, ask: Ask): Promise<Outcome> {
   if (!adapter.draw) throw new Fault('unknown_model');
   const { base64, ...usage } = await adapter.draw({ ...call, prompt: imagePromptFor(ask) }, line);
   if (!base64) throw new Fault('empty');
-  return { type: 'image', bytes: Buffer.from(base64, 'base64'), ...usage };
+  return { type: 'image', bytes: Buffer.from(base64, 'base64'), ...countsOf(usage) };
 }
 
 async function answer(
@@ -46,7 +56,7 @@ async function answer(
   if (units > options.answerUnits) throw new Fault('too_long');
   const finished = finishAnswer(raw);
   if (!finished) throw new Fault('empty');
-  return { type: 'text', ...finished, tokensIn: raw.tokensIn, tokensOut: raw.tokensOut };
+  return { type: 'text', ...finished, ...countsOf(raw) };
 }
 
 function report({ ask, options }: Job, fault: Fault, remedy: Remedy, attempts: number): void {

@@ -23,13 +23,15 @@ function oneLine(text: string): string {
 
 /** The provider's title, if it is one. */
 export function givenTitle(title: string | null | undefined): string | undefined {
-  const line = oneLine((title ?? '').replace(ENTITY, entity => markdown.utils.unescapeAll(entity)));
+  if (typeof title !== 'string') return undefined;
+  const line = oneLine(title.replace(ENTITY, entity => markdown.utils.unescapeAll(entity)));
   return isBlank(line) || NO_TITLE.test(line) ? undefined : line;
 }
 
 function titleOnX(path: string): string | undefined {
   const [, user, kind] = path.split('/');
-  if (user === 'i') return { status: 'Post on X', user: 'Profile on X' }[kind ?? ''];
+  if (user === 'i' && kind === 'status') return 'Post on X';
+  if (user === 'i') return kind === 'user' ? 'Profile on X' : undefined;
   if (kind === 'status') return `Post by @${user} on X`;
   return user && !kind ? `@${user} on X` : undefined;
 }

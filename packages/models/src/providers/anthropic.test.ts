@@ -71,3 +71,28 @@ it('retries in the US when the operator has named no second address', async () =
   expect(await ask('text_a')).toMatchObject({ type: 'text' });
   expect(standIns.calls.map(({ body }) => body.inference_geo)).toEqual([undefined, 'us']);
 });
+
+const opens = (index: number, fields = {}) => ({
+  type: 'content_block_start',
+  index,
+  content_block: { type: 'text', ...fields },
+});
+const says = (index: number, text?: string) => ({
+  type: 'content_block_delta',
+  index,
+  delta: { type: 'text_delta', text },
+});
+
+it.each([
+  ['starts with no text', [opens(0), says(0, 'Hello.')]],
+  ['starts with words', [opens(0, { text: 'Hel' }), says(0, 'lo.')]],
+  ['has a delta with no text', [opens(0), says(0), says(0, 'Hello.')]],
+  ['skips an index', [opens(1), says(1, 'Hello.')]],
+  ['never starts', [says(0, 'Hel'), says(0, 'lo.')]],
+])('reads a block that %s', async (_, events) => {
+  const { standIns, start } = await startRig();
+  standIns.script({ replay: [{ type: 'message_start' }, ...events, { type: 'message_stop' }] });
+  const run = start('text_a');
+  expect(await run.outcome).toMatchObject({ text: 'Hello.' });
+  expect(run.draft).toBe('Hello.');
+});

@@ -8,8 +8,7 @@ import type {
   RawMessageStreamEvent,
   StopReason,
 } from '@anthropic-ai/sdk/resources/messages';
-import type { ErrorResponse } from '@anthropic-ai/sdk/resources/shared';
-import { Fault, faultFrom } from '../attempts/faults';
+import { Fault } from '../attempts/faults';
 import {
   MAX_OUTPUT_TOKENS,
   type Adapter,
@@ -67,43 +66,51 @@ function toParam({ inputJson, ...block }: Block): ContentBlockParam[] {
   return [(inputJson ? { ...block, input: JSON.parse(inputJson) } : block) as ContentBlockParam];
 }
 
-function applyDelta(block: Block | undefined, delta: RawContentBlockDelta, line: Line): void {
-  if (block?.type === 'text' && delta.type === 'text_delta') {
+function applyDelta(block: Block, delta: RawContentBlockDelta, line: Line): void {
+  if (block.type === 'text' && delta.type === 'text_delta' && delta.text) {
     block.text += delta.text;
     line.onWords(delta.text);
-  } else if (block?.type === 'text' && delta.type === 'citations_delta') {
+  } else if (block.type === 'text' && delta.type === 'citations_delta') {
     (block.citations ??= []).push(delta.citation);
-  } else if (block?.type === 'thinking' && delta.type === 'thinking_delta') {
-    block.thinking += delta.thinking;
-  } else if (block?.type === 'thinking' && delta.type === 'signature_delta') {
+  } else if (block.type === 'thinking' && delta.type === 'thinking_delta') {
+    block.thinking += delta.thinking ?? '';
+  } else if (block.type === 'thinking' && delta.type === 'signature_delta') {
     block.signature = delta.signature;
-  } else if (block && delta.type === 'input_json_delta') {
-    block.inputJson = (block.inputJson ?? '') + delta.partial_json;
+  } else if (delta.type === 'input_json_delta') {
+    block.inputJson = (block.inputJson ?? '') + (delta.partial_json ?? '');
   }
 }
 
 async function stream(call: TextCall, paused: Block[], line: Line): Promise<Reply> {
   const reply: Reply = { blocks: [], stopReason: null, usage: {} };
-  const send = line.streamingFetch((event: RawMessageStreamEvent | ErrorResponse) => {
+  const byIndex = new Map<number, Block>();
+
+  /** A proxy may skip an index, a block's empty fields or the whole event that starts it. */
+  function open(index: number, block: Block = { type: 'text', text: '', citations: null }): Block {
+    if (block.type === 'text') line.onWords((block.text ??= ''));
+    if (block.type === 'thinking') block.thinking ??= '';
+    if (block.type === 'server_tool_use') line.onSearch();
+    reply.blocks.push(block);
+    byIndex.set(index, block);
+    return block;
+  }
+
+  const send = line.streamingFetch((event: RawMessageStreamEvent) => {
     switch (event.type) {
       case 'content_block_delta':
-        applyDelta(reply.blocks[event.index], event.delta, line);
+        applyDelta(byIndex.get(event.index) ?? open(event.index), event.delta, line);
         break;
       case 'content_block_start':
-        reply.blocks.push(event.content_block);
-        if (event.content_block.type === 'server_tool_use') line.onSearch();
+        open(event.index, event.content_block);
         break;
       case 'message_start':
-        reply.usage = event.message.usage;
+        reply.usage = event.message?.usage ?? {};
         break;
       case 'message_delta': {
-        reply.stopReason = event.delta.stop_reason;
+        reply.stopReason = event.delta?.stop_reason ?? reply.stopReason;
         const counts = Object.entries(event.usage ?? {}).filter(([, count]) => count !== null);
         reply.usage = { ...reply.usage, ...Object.fromEntries(counts) };
-        break;
       }
-      case 'error':
-        throw faultFrom(event.error);
     }
     return event.type === 'message_stop';
   });

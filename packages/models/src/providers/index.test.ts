@@ -99,3 +99,22 @@ it("takes Gemini's last image, even one that is flagged as a thought", async () 
   standIns.script({ replay: { candidates: [{ content: { parts }, finishReason: 'STOP' }] } });
   expect(await ask('image_b')).toMatchObject({ bytes: Buffer.from('final') });
 });
+
+it.each([12.5, '12', -1, 2 ** 31, {}])('keeps the answer, but not a count of %j', async count => {
+  const { standIns, ask } = await startRig();
+  const usage = { input_tokens: count, output_tokens: 7 };
+  const content = [{ type: 'output_text', text: 'Yes.' }];
+  const replies = {
+    text_a: { content: [{ type: 'text', text: 'Yes.' }], usage },
+    text_b: { status: 'completed', output: [{ type: 'message', content }], usage },
+    image_a: { data: [{ b64_json: btoa('picture') }], usage },
+    image_b: {
+      candidates: [{ content: { parts: [{ inlineData: { data: btoa('picture') } }] } }],
+      usageMetadata: { promptTokenCount: count, candidatesTokenCount: 7 },
+    },
+  };
+  for (const [model, replay] of Object.entries(replies)) {
+    standIns.script({ replay });
+    expect(await ask(model)).toMatchObject({ tokensIn: null, tokensOut: 7 });
+  }
+});

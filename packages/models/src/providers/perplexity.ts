@@ -5,6 +5,8 @@ const CITING = 'Cite a search result by its id, one id to a bracket, as in [1][2
 
 function answer(call: TextCall, line: Line): Promise<RawAnswer> {
   const { place } = call;
+  // Perplexity's own SDK takes the address without /v1, and OpenAI's needs it.
+  const url = call.url.replace(/(?:\/v1)?\/*$/, '/v1');
   const user_location = place && {
     latitude: place.lat,
     longitude: place.lng,
@@ -19,7 +21,7 @@ function answer(call: TextCall, line: Line): Promise<RawAnswer> {
     tool_choice: { type: 'web_search' },
   };
   // Perplexity documents OpenAI's SDK for its Agent API, but its tool has fields of its own.
-  return respond(call, line, extras as unknown as Extras);
+  return respond({ ...call, url }, line, extras as unknown as Extras);
 }
 
 export const perplexity: Adapter = {

@@ -156,3 +156,18 @@ it.each([
   expect(outcome).toEqual({ type: 'failed', code: 'provider_unavailable' });
   expect(warnings).toMatchObject([{ fault }]);
 });
+
+it.each([
+  ['text_b', 'openai-search.chunks.txt'],
+  ['text_e', 'xai-x-search.chunks.txt'],
+] as const)('%s: %s gives the same answer from its deltas alone', async (model, file) => {
+  const { standIns, ask } = await startRig();
+  const events = recording(file);
+  const final = events.at(-1);
+  const deltas = events.slice(0, -1).filter(({ type }) => !type.endsWith('.done'));
+  const bare = { ...final, response: { ...final.response, output: [] } };
+  standIns.script({ replay: events }, { replay: [...deltas, bare] });
+  const whole = await ask(model);
+  expect(whole.type).toBe('text');
+  expect(await ask(model)).toEqual(whole);
+});

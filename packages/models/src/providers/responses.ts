@@ -2,26 +2,25 @@ import type {
   Response as Reply,
   ResponseCreateParamsStreaming,
   ResponseInputContent,
-  ResponseOutputItem,
-  ResponseOutputText,
   ResponseStreamEvent,
 } from 'openai/resources/responses/responses';
 import { Fault, faultFrom } from '../attempts/faults';
-import {
-  MAX_OUTPUT_TOKENS,
-  type Citation,
-  type Line,
-  type Page,
-  type Passage,
-  type RawAnswer,
-  type TextCall,
-} from './adapter';
+import { MAX_OUTPUT_TOKENS, type Line, type RawAnswer, type TextCall } from './adapter';
 import { openaiClient } from './clients';
+import { isCommentary, isSearch, readOutput, type Result } from './output';
 import { skimEvent } from './skim';
+import { Transcript } from './transcript';
 
-/** Perplexity's own item and final event. */
-type Item = ResponseOutputItem | { type: 'search_results'; results?: (Page & { id: number })[] };
-type StreamEvent = ResponseStreamEvent | { type: 'response.cancelled'; response: Reply };
+/** Perplexity may leave the reply out of it. */
+interface FinalEvent {
+  type: `response.${'completed' | 'incomplete' | 'cancelled' | 'failed'}`;
+  response?: Partial<Reply>;
+}
+
+type StreamEvent =
+  | ResponseStreamEvent
+  | FinalEvent
+  | { type: 'response.reasoning.search_results'; results?: Result[] };
 
 /** The search tools and options, which differ between the providers that speak this protocol. */
 export type Extras = Partial<ResponseCreateParamsStreaming>;
@@ -45,104 +44,63 @@ function requestFor(call: TextCall, extras: Extras): ResponseCreateParamsStreami
   };
 }
 
-function isSearch(item: Item): boolean {
-  return item.type.endsWith('_call') || item.type === 'search_results';
-}
-
-function isCommentary(item: Item): boolean {
-  return item.type === 'message' && item.phase === 'commentary';
-}
-
-/** The offsets count code points. xAI sometimes gives none, or an empty range at the start. */
-function citationsOf({ text, annotations }: ResponseOutputText): Citation[] {
-  const astral = Array.from(
-    text.matchAll(/[\uD800-\uDBFF][\uDC00-\uDFFF]/g),
-    (pair, before) => pair.index - before
-  );
-  return (annotations ?? [])
-    .filter(annotation => annotation.type === 'url_citation')
-    .map(({ url, title, end_index }) => ({
-      url,
-      title,
-      end: end_index ? end_index + astral.filter(at => at < end_index).length : undefined,
-    }));
-}
-
-function passagesOf(items: Item[]): Passage[] {
-  // Results that are listed after the last message do not make narration of it.
-  const lastMessage = items.findLastIndex(item => item.type === 'message');
-  const lastSearch = items.findLastIndex((item, at) => at < lastMessage && isSearch(item));
-  return items.flatMap((item, at) => {
-    if (item.type !== 'message' || isCommentary(item)) return [];
-    if (item.content.some(part => part.type === 'refusal')) throw new Fault('refused');
-    return item.content
-      .filter(part => part.type === 'output_text')
-      .map(part => ({
-        text: part.text,
-        citations: citationsOf(part),
-        isBeforeSearch: at < lastSearch,
-      }));
-  });
-}
-
-/** A number that two searches gave to different pages cannot be trusted for either. */
-function byNumber(results: (Page & { id: number })[]): Map<number, Page> {
-  const pages = new Map(results.map(result => [result.id, result]));
-  for (const { id, url } of results) {
-    if (pages.get(id)?.url !== url) pages.delete(id);
-  }
-  return pages;
-}
-
-function answerOf({ status, error, incomplete_details, output, usage }: Reply): RawAnswer {
+function answerOf(event: FinalEvent, { streamed, closed }: Transcript): RawAnswer {
+  const { status, error, incomplete_details, output, usage } = event.response ?? {};
+  const endedAs = (name: Reply['status']): boolean =>
+    status === name || event.type === `response.${name}`;
   if (incomplete_details?.reason === 'content_filter') throw new Fault('refused');
-  if (status === 'failed' || status === 'cancelled') throw faultFrom(error ?? {});
-  const items: Item[] = output;
-  const results = items.flatMap(item => (item.type === 'search_results' && item.results) || []);
-  const consulted = items.flatMap(
-    item =>
-      (item.type === 'web_search_call' && item.action?.type === 'search' && item.action.sources) ||
-      []
-  );
+  // Perplexity puts the error on the event itself.
+  if (endedAs('failed') || endedAs('cancelled')) throw faultFrom(error ?? event);
   return {
-    passages: passagesOf(items),
-    found: [...results, ...consulted],
-    numbered: results.length > 0 ? byNumber(results) : undefined,
-    isCutShort: status === 'incomplete',
+    ...readOutput([output ?? [], streamed, closed]),
+    isCutShort: endedAs('incomplete'),
     tokensIn: usage?.input_tokens ?? null,
     tokensOut: usage?.output_tokens ?? null,
   };
 }
 
-/** The Responses protocol. Deltas only feed the draft, as the final event holds the whole reply. */
+/** The Responses protocol, which OpenAI, Perplexity and xAI all speak. */
 export async function respond(call: TextCall, line: Line, extras: Extras): Promise<RawAnswer> {
-  let reply: Reply | undefined;
+  const transcript = new Transcript();
+  let final: FinalEvent | undefined;
   let isMuted = false;
   const send = line.streamingFetch((event: StreamEvent) => {
     switch (event.type) {
       case 'response.output_text.delta':
-        if (!isMuted) line.onWords(event.delta);
-        return false;
+        if (isMuted || !event.delta) break;
+        line.onWords(event.delta);
+        transcript.addWords(event.delta);
+        break;
       case 'response.output_item.added':
         isMuted = isCommentary(event.item);
         if (isSearch(event.item)) line.onSearch();
-        return false;
+        transcript.openItem(event.item, event.output_index);
+        break;
+      case 'response.content_part.added':
+        transcript.openPart();
+        break;
+      case 'response.output_text.annotation.added':
+        transcript.addAnnotation(event.annotation ?? {}, event.output_index, event.content_index);
+        break;
+      case 'response.reasoning.search_results':
+        transcript.addResults(event.results);
+        break;
+      case 'response.output_item.done':
+        if (event.item) transcript.closed.push(event.item);
+        break;
+      case 'response.refusal.delta':
+      case 'response.refusal.done':
+        throw new Fault('refused');
       case 'response.completed':
       case 'response.incomplete':
       case 'response.cancelled':
-        reply = event.response;
-        return true;
       case 'response.failed':
-        // Perplexity puts the error on the event itself.
-        throw faultFrom(event.response?.error ?? event);
-      case 'error':
-        throw faultFrom(event);
-      default:
-        return false;
+        final = event;
     }
+    return final !== undefined;
   }, skimEvent);
   const client = await openaiClient(call, send);
   await client.responses.create(requestFor(call, extras)).asResponse();
-  if (!reply) throw new Fault('cut_off');
-  return answerOf(reply);
+  if (!final) throw new Fault('cut_off');
+  return answerOf(final, transcript);
 }

@@ -1,0 +1,109 @@
+import type { ResponseOutputItem } from 'openai/resources/responses/responses';
+import { Fault } from '../attempts/faults';
+import type { Citation, Page, Passage, RawAnswer } from './adapter';
+
+/** OpenAI's shapes, without the fields that Perplexity, xAI or a proxy may leave out. */
+export interface Part {
+  type: 'output_text' | 'refusal';
+  text?: string;
+  annotations?: (Partial<Page> & { type?: string; end_index?: number | undefined })[];
+}
+
+export interface MessageItem {
+  type: 'message';
+  phase?: string | null;
+  content?: Part[];
+}
+
+export type Result = Page & { id: number | string };
+
+export type Item =
+  | Exclude<ResponseOutputItem, { type: 'message' }>
+  | MessageItem
+  | { type: 'search_results'; results?: Result[] | undefined };
+
+export function isSearch(item: Item): boolean {
+  return item.type.endsWith('_call') || item.type === 'search_results';
+}
+
+export function isCommentary(item: Item): boolean {
+  return item.type === 'message' && item.phase === 'commentary';
+}
+
+/** The offsets count code points. xAI sometimes gives none, or an empty range at the start. */
+function citationsOf({ text, annotations }: Part): Citation[] {
+  const astral = Array.from(
+    (text ?? '').matchAll(/[\uD800-\uDBFF][\uDC00-\uDFFF]/g),
+    (pair, before) => pair.index - before
+  );
+  return (annotations ?? []).flatMap(({ url, title, end_index }) => {
+    const at = Number(end_index);
+    const end = at > 0 ? at + astral.filter(pair => pair < at).length : undefined;
+    return url ? { url, title, end } : [];
+  });
+}
+
+function passagesOf(items: Item[]): Passage[] {
+  // Results that are listed after the last message do not make narration of it.
+  const lastMessage = items.findLastIndex(
+    item => item.type === 'message' && item.content?.some(part => part.text)
+  );
+  const lastSearch = items.findLastIndex((item, at) => at < lastMessage && isSearch(item));
+  return items.flatMap((item, at) => {
+    if (item.type !== 'message' || isCommentary(item)) return [];
+    const parts = item.content ?? [];
+    if (parts.some(part => part.type === 'refusal')) throw new Fault('refused');
+    return parts
+      .filter(part => part.type === 'output_text')
+      .map(part => ({
+        text: part.text ?? '',
+        citations: citationsOf(part),
+        isBeforeSearch: at < lastSearch,
+      }));
+  });
+}
+
+function resultsOf(item: Item): Result[] {
+  return (item.type === 'search_results' && item.results) || [];
+}
+
+function consultedBy(item: Item): Page[] {
+  return (
+    (item.type === 'web_search_call' && item.action?.type === 'search' && item.action.sources) || []
+  );
+}
+
+/** A number that two searches gave to different pages cannot be trusted for either. */
+function byNumber(results: Result[]): Map<number, Page> {
+  const pages = new Map(results.map(result => [Number(result.id), result]));
+  for (const { id, url } of results) {
+    if (pages.get(Number(id))?.url !== url) pages.delete(Number(id));
+  }
+  return pages;
+}
+
+function firstFilled<Value>(lists: Value[][]): Value[] {
+  return lists.find(list => list.length > 0) ?? [];
+}
+
+/** Takes the words, citations and results each from the first copy of the output that has them. */
+export function readOutput(copies: Item[][]): Pick<RawAnswer, 'passages' | 'found' | 'numbered'> {
+  const tellings = copies.map(passagesOf);
+  const cited = tellings.flat().filter(({ citations }) => citations.length > 0);
+  // Offsets hold only for the very same text.
+  const byText = new Map(cited.map(({ text, citations }) => [text, citations]));
+  const worded = firstFilled(tellings.map(passages => passages.filter(({ text }) => text)));
+  const passages = worded.map(passage => ({
+    ...passage,
+    citations: firstFilled([passage.citations, byText.get(passage.text) ?? []]),
+  }));
+  const isCited = passages.some(({ citations }) => citations.length > 0);
+  const unplaced = isCited ? [] : cited.flatMap(({ citations }) => citations);
+  const results = firstFilled(copies.map(items => items.flatMap(resultsOf)));
+  const consulted = firstFilled(copies.map(items => items.flatMap(consultedBy)));
+  return {
+    passages,
+    found: [...unplaced, ...results, ...consulted],
+    numbered: results.length > 0 ? byNumber(results) : undefined,
+  };
+}

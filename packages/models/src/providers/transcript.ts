@@ -1,0 +1,50 @@
+import type { Item, MessageItem, Part, Result } from './output';
+
+/** Rebuilds a Responses reply from its events, for when the final one does not repeat it all. */
+export class Transcript {
+  /** Each item as it was announced, with the words and annotations that followed. */
+  readonly streamed: Item[] = [];
+  /** Each item as its closing event gave it. */
+  readonly closed: Item[] = [];
+  private readonly messages = new Map<number | undefined, Part[]>();
+  private parts: Part[] | undefined;
+  private part: Part | undefined;
+
+  openItem(item: Item, index?: number): void {
+    this.part = undefined;
+    if (item.type === 'message') {
+      this.openMessage(item, index);
+    } else {
+      this.parts = undefined;
+      this.streamed.push(item);
+    }
+  }
+
+  openPart(): Part {
+    this.part = { type: 'output_text', text: '' };
+    (this.parts ?? this.openMessage({ type: 'message' })).push(this.part);
+    return this.part;
+  }
+
+  addWords(words: string): void {
+    (this.part ?? this.openPart()).text += words;
+  }
+
+  addAnnotation(annotation: object, itemIndex?: number, partIndex = 0): void {
+    const named = (this.messages.get(itemIndex) ?? this.parts)?.[partIndex];
+    const part = named ?? this.part ?? this.openPart();
+    // An offset into some other text would put the marker on the wrong claim.
+    (part.annotations ??= []).push(named ? annotation : { ...annotation, end_index: undefined });
+  }
+
+  addResults(results: Result[] | undefined): void {
+    this.streamed.push({ type: 'search_results', results });
+  }
+
+  private openMessage(item: MessageItem, index?: number): Part[] {
+    this.parts = [];
+    this.messages.set(index, this.parts);
+    this.streamed.push({ ...item, content: this.parts });
+    return this.parts;
+  }
+}
