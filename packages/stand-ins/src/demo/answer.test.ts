@@ -7,19 +7,27 @@ import { demoAnswer } from './answer';
 const firstLine = (prompt: string) =>
   toPlainText(demoAnswer({ model: 'gpt', prompt }).text).split('\n')[0];
 
+const quoting = (quote: string) => `This is a demo answer about your question: “${quote}”`;
+
 it.each([
-  ['What is the latest Mars mission news?', 'Mars mission news'],
-  ['what plant is this?', 'plant'],
-  ['Who are you?', 'Who are you'],
-  ['東京の天気は？', '東京の天気は'],
-  ['???', '???'],
-  ['**a[1]** & `b` <i> C:\\*', '**a[1]** & `b` <i> C:\\*'],
-  [
-    'Compare trains, buses and flights from Paris to Rome',
-    'Compare trains, buses and flights from Paris…',
-  ],
-])('says that it is a demo, about the topic of %j', (prompt, topic) => {
-  expect(firstLine(prompt)).toBe(`This is a demo answer about “${topic}”.`);
+  'Is a tomato a fruit?',
+  'what plant is this',
+  '¿A qué hora abre?',
+  '東京の天気は？',
+  'هل الطماطم فاكهة؟',
+  '???',
+  '**a[1]** & `b` <i> C:\\*',
+])('says that it is a demo, and quotes %j as typed', prompt => {
+  expect(firstLine(prompt)).toBe(quoting(prompt));
+});
+
+it.each([
+  ['lines are joined', 'Two\n\nlines', 'Two lines'],
+  ['it is cut between words', 'trains '.repeat(20), `${'trains '.repeat(11).trim()}…`],
+  ['one long word is cut', `a ${'b'.repeat(99)}`, `a ${'b'.repeat(78)}…`],
+  ['no emoji is split', `a${'👨‍👩‍👧'.repeat(20)}`, `a${'👨‍👩‍👧'.repeat(9)}…`],
+])('keeps the quote to one short line: %s', (_, prompt, quote) => {
+  expect(firstLine(prompt)).toBe(quoting(quote));
 });
 
 it('mentions a photo, an earlier answer and a town only when it is given them', () => {

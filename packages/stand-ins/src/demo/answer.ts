@@ -2,16 +2,7 @@ import type { Answer, Question } from '../providers/types';
 
 type Lead = [advice: string, site: string, searchUrl: string];
 
-const TOPIC_WORDS = 7;
-const TOPIC_CHARACTERS = 60;
-
-const ENDING = /(?: is (?:this|that|it))?[\s?!.？。]{0,9}$/;
-
-const FILLERS = new Set(
-  `a about an any are best can could did do does explain find for give good how i is it latest me my
-  please should some tell that the there this to was we were what what's when where which who why
-  will would you`.split(/\s+/)
-);
+const QUOTE_UNITS = 80;
 
 const BACKGROUND: Lead = [
   '**Background:** start with the encyclopedia',
@@ -35,14 +26,19 @@ const WEB: Lead = [
   'https://duckduckgo.com/?q=',
 ];
 
-/** The question without its opening words: short enough to quote, and to search for. */
-function topicOf(prompt: string): string {
-  const words = (prompt.replace(ENDING, '') || prompt).split(/\s+/);
-  const isContent = (word: string): boolean => !FILLERS.has(word.toLowerCase().replace('’', "'"));
-  const phrase = words.slice(Math.max(0, words.findIndex(isContent)));
-  const characters = Array.from(phrase.slice(0, TOPIC_WORDS).join(' '));
-  const isCut = phrase.length > TOPIC_WORDS || characters.length > TOPIC_CHARACTERS;
-  return characters.slice(0, TOPIC_CHARACTERS).join('') + (isCut ? '…' : '');
+/** Where the word or character that crosses the limit begins. */
+function cutAt(line: string, granularity: 'word' | 'grapheme'): number {
+  const segments = new Intl.Segmenter('en', { granularity }).segment(line);
+  return segments.containing(QUOTE_UNITS)?.index ?? line.length;
+}
+
+/** The question as typed, on one line, and short enough to quote and to search for. */
+function quoteOf(prompt: string): string {
+  const line = prompt.replace(/\s+/g, ' ');
+  if (line.length <= QUOTE_UNITS) return line;
+  const afterWord = cutAt(line, 'word');
+  const end = afterWord > QUOTE_UNITS / 2 ? afterWord : cutAt(line, 'grapheme');
+  return `${line.slice(0, end).trimEnd()}…`;
 }
 
 function escapeMarkdown(text: string): string {
@@ -56,8 +52,8 @@ function leadsFor(model: string): Lead[] {
 
 /** Made from the question alone. It states no facts, and its sources are only searches. */
 export function demoAnswer({ model, prompt, photo, isFollowUp, instructions }: Question): Answer {
-  const topic = topicOf(prompt);
-  const query = new URLSearchParams({ q: topic.replace(/…$/, '') }).toString().slice('q='.length);
+  const quote = quoteOf(prompt);
+  const query = new URLSearchParams({ q: quote.replace(/…$/, '') }).toString().slice('q='.length);
   const leads = leadsFor(model);
   const town = /^They are near ([^,(\n]+)/m.exec(instructions ?? '')?.[1]?.trim();
   const extras = [
@@ -66,7 +62,7 @@ export function demoAnswer({ model, prompt, photo, isFollowUp, instructions }: Q
     town && `It would know that you are near **${escapeMarkdown(town)}**.`,
   ];
   const paragraphs = [
-    `**This is a demo answer** about “${escapeMarkdown(topic)}”.`,
+    `**This is a demo answer** about your question: “${escapeMarkdown(quote)}”`,
     ['With a provider key, the model would search the web and answer here.', ...extras]
       .filter(Boolean)
       .join(' '),
@@ -76,7 +72,7 @@ export function demoAnswer({ model, prompt, photo, isFollowUp, instructions }: Q
   return {
     text: paragraphs.join('\n\n'),
     sources: leads.map(([, site, searchUrl]) => ({
-      title: `Search ${site} for “${topic}”`,
+      title: `Search ${site} for “${quote}”`,
       url: `${searchUrl}${query}`,
     })),
   };
