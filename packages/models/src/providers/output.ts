@@ -82,28 +82,35 @@ function byNumber(results: Result[]): Map<number, Page> {
   return pages;
 }
 
-function firstFilled<Value>(lists: Value[][]): Value[] {
-  return lists.find(list => list.length > 0) ?? [];
+function isCited({ citations }: Passage): boolean {
+  return citations.length > 0;
+}
+
+function firstFilled<Value>(copies: Item[][], read: (items: Item[]) => Value[]): Value[] {
+  for (const items of copies) {
+    const values = read(items);
+    if (values.length > 0) return values;
+  }
+  return [];
 }
 
 /** Takes the words, citations and results each from the first copy of the output that has them. */
 export function readOutput(copies: Item[][]): Pick<RawAnswer, 'passages' | 'found' | 'numbered'> {
-  const tellings = copies.map(passagesOf);
-  const cited = tellings.flat().filter(({ citations }) => citations.length > 0);
+  const worded = firstFilled(copies, items => passagesOf(items).filter(({ text }) => text));
+  const cited = worded.some(isCited)
+    ? []
+    : firstFilled(copies, items => passagesOf(items).filter(isCited));
   // Offsets hold only for the very same text.
   const byText = new Map(cited.map(({ text, citations }) => [text, citations]));
-  const worded = firstFilled(tellings.map(passages => passages.filter(({ text }) => text)));
   const passages = worded.map(passage => ({
     ...passage,
-    citations: firstFilled([passage.citations, byText.get(passage.text) ?? []]),
+    citations: byText.get(passage.text) ?? passage.citations,
   }));
-  const isCited = passages.some(({ citations }) => citations.length > 0);
-  const unplaced = isCited ? [] : cited.flatMap(({ citations }) => citations);
-  const results = firstFilled(copies.map(items => items.flatMap(resultsOf)));
-  const consulted = firstFilled(copies.map(items => items.flatMap(consultedBy)));
+  const results = firstFilled(copies, items => items.flatMap(resultsOf));
+  const consulted = firstFilled(copies, items => items.flatMap(consultedBy));
   return {
     passages,
-    found: [...unplaced, ...results, ...consulted],
+    found: [...cited.flatMap(({ citations }) => citations), ...results, ...consulted],
     numbered: results.length > 0 ? byNumber(results) : undefined,
   };
 }
