@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AskFlow } from './ask/AskFlow';
 import { dispatch, startFollowUp } from './ask/use-ask';
-import { CardDetail, shareTokenOf } from './cards';
+import { CardDetail, shareTokenOf, useSentEvents } from './cards';
 import { ErrorBoundary, startCrashReports } from './crash';
 import { chatHost } from './device/chat-host';
 import { showNotice, UiRoot, useInsets } from './ui';
@@ -13,6 +13,7 @@ startCrashReports();
 
 function Screens(): ReactElement {
   const [shareToken, setShareToken] = useState<string | null>(null);
+  useSentEvents(chatHost);
 
   useEffect(() => {
     let presentation = chatHost.initialPresentation;

@@ -1,5 +1,4 @@
 import { useEffect, useMemo, useState } from 'react';
-import { useSentEvents } from '../cards';
 import type { ChatHost } from '../device/chat-host/types';
 import { deliver, dispatch } from './use-ask';
 
@@ -13,7 +12,6 @@ export interface Drawer {
 /** Joins the flow to the chat that it is open in. */
 export function useDrawer(host: ChatHost): Drawer {
   const [presentation, setPresentation] = useState(host.initialPresentation);
-  useSentEvents(host);
 
   useEffect(
     () =>
