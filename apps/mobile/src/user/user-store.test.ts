@@ -119,6 +119,31 @@ test('deleting the account clears the phone, and the extension too once it retur
   expect(extension.onCleared).toHaveBeenCalledOnce();
 });
 
+test('the extension is cleared too when a call of its own met the deletion first', async () => {
+  const app = await launch();
+  const extension = await launch(app.phone);
+  await app.user().deleteAccount();
+
+  await extension.user().refresh();
+  await extension.user().resume();
+  await extension.user().resume();
+
+  expect(extension.onCleared).toHaveBeenCalledOnce();
+});
+
+test('a session that the other process replaced after a 401 clears no draft', async () => {
+  const app = await launch();
+  const extension = await launch(app.phone);
+  const { token } = JSON.parse((await app.phone.secureStore.read())!);
+  await server.call('DELETE', '/me', undefined, { authorization: `Bearer ${token}` });
+
+  await app.user().refresh();
+  await extension.user().resume();
+
+  expect(extension.user().userId).not.toBe(app.id);
+  expect(extension.onCleared).not.toHaveBeenCalled();
+});
+
 test('a deletion that fails leaves everything as it was', async () => {
   const { phone, user, id, onCleared } = await launch();
   phone.isOnline = false;

@@ -7,6 +7,8 @@ import { projectQuota, RECHECK_MS, timeUntilStale } from './freshness';
 import { readSaved, save } from './saved';
 
 const ME_KEY = 'me';
+/** When an account was last deleted here. A new user id does not tell: a 401 brings one too. */
+const ERASED_KEY = 'erased';
 
 interface UserOptions {
   api: Api;
@@ -40,6 +42,7 @@ export function createUserStore(options: UserOptions): UseBoundStore<StoreApi<Us
   let lastRank = 0;
   let shownRank = 0;
   let isWatching = false;
+  let knownErasure: number | null | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   return create<UserState>((set, get) => {
@@ -62,6 +65,12 @@ export function createUserStore(options: UserOptions): UseBoundStore<StoreApi<Us
       onCleared();
     }
 
+    async function noticeErasure(): Promise<void> {
+      const erasure = await readSaved<number>(sharedStore, ERASED_KEY);
+      if (knownErasure !== undefined && erasure !== null && erasure !== knownErasure) clear();
+      knownErasure = erasure;
+    }
+
     /** The app and the extension may each have changed the session or the plan behind the other. */
     async function loadFromDevice(): Promise<void> {
       const rank = shownRank;
@@ -70,8 +79,8 @@ export function createUserStore(options: UserOptions): UseBoundStore<StoreApi<Us
         readSaved<Me>(sharedStore, ME_KEY),
       ]);
       if (rank !== shownRank) return;
-      if (get().userId !== null && get().userId !== userId) clear();
-      set(saved?.id === userId ? { userId, me: projectQuota(saved, Date.now()) } : { userId });
+      const me = [saved, get().me].find(known => known?.id === userId);
+      set({ userId, me: me ? projectQuota(me, Date.now()) : null });
     }
 
     return {
@@ -91,6 +100,7 @@ export function createUserStore(options: UserOptions): UseBoundStore<StoreApi<Us
       },
 
       async resume() {
+        await noticeErasure();
         // A locked keychain fails the refresh too, which reports it.
         await loadFromDevice().catch(() => undefined);
         await get().refresh();
@@ -106,7 +116,11 @@ export function createUserStore(options: UserOptions): UseBoundStore<StoreApi<Us
         await api.deleteMe();
         clear();
         // A fresh anonymous user takes its place, as on a new install.
-        await eraseDevice().finally(get().resume);
+        await eraseDevice().finally(async () => {
+          knownErasure = Date.now();
+          await save(sharedStore, ERASED_KEY, knownErasure);
+          await get().resume();
+        });
       },
 
       watch() {
