@@ -27,6 +27,7 @@ export function Compose({ drawer }: { drawer: Drawer }): ReactElement {
   const kind = requestKind(model.id, hasPicture(draft));
   const starters = startersFor(draft, kind, models);
   const [isPicking, setPicking] = useState(false);
+  const [isAttaching, setAttaching] = useState(false);
   const field = useRef<TextInput>(null);
 
   // The field exists only once the host has finished expanding.
@@ -98,12 +99,17 @@ export function Compose({ drawer }: { drawer: Drawer }): ReactElement {
           />
           <View style={styles.spacer} />
           {!makesImages && <LocationToggle />}
-          <AttachPhotoButton onPicked={photo => edit({ photo })} />
+          <AttachPhotoButton
+            isPicking={isAttaching}
+            setPicking={setAttaching}
+            onPicked={photo => edit({ photo })}
+          />
         </View>
         <PromptField
           ref={field}
           kind={kind}
           isCompact={isCompact}
+          isAttaching={isAttaching}
           onWantsKeyboard={type}
           onSubmit={() => {
             expand();
@@ -130,7 +136,6 @@ export function Compose({ drawer }: { drawer: Drawer }): ReactElement {
 const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
-
     gap: SPACE.sm,
     paddingHorizontal: SPACE.lg,
     paddingTop: SPACE.xs,

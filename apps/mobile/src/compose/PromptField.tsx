@@ -14,6 +14,8 @@ const PLACEHOLDERS: Record<RequestKind, string> = {
 interface PromptFieldProps {
   kind: RequestKind;
   isCompact: boolean;
+  /** A photo is on its way, and the question must not leave without it. */
+  isAttaching: boolean;
   onWantsKeyboard: () => void;
   onSubmit: () => void;
   ref: Ref<TextInput>;
@@ -22,6 +24,7 @@ interface PromptFieldProps {
 export function PromptField({
   kind,
   isCompact,
+  isAttaching,
   onWantsKeyboard,
   onSubmit,
   ref,
@@ -29,7 +32,7 @@ export function PromptField({
   const { colors } = useTheme();
   const { prompt, followUp } = useAsk(state => state.draft);
   const wantsKeyboard = useAsk(state => state.wantsKeyboard);
-  const canSubmit = useCanSubmit();
+  const canSubmit = useCanSubmit() && !isAttaching;
   const placeholder = followUp && kind === 'text' ? 'Ask a follow-up' : PLACEHOLDERS[kind];
   const ask = (
     <IconButton icon="send" label="Ask" variant="filled" disabled={!canSubmit} onPress={onSubmit} />

@@ -1,15 +1,20 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { photos } from '../device/photos';
 import type { Photo } from '../device/photos/types';
 import { IconButton, showNotice } from '../ui';
 
 interface AttachPhotoButtonProps {
+  /** From the tap until the photo is ready, which for one kept in the cloud takes seconds. */
+  isPicking: boolean;
+  setPicking: (isPicking: boolean) => void;
   onPicked: (photo: Photo) => void;
 }
 
-export function AttachPhotoButton({ onPicked }: AttachPhotoButtonProps): ReactElement {
-  const [isPicking, setPicking] = useState(false);
-
+export function AttachPhotoButton({
+  isPicking,
+  setPicking,
+  onPicked,
+}: AttachPhotoButtonProps): ReactElement {
   async function pick(): Promise<void> {
     setPicking(true);
     try {
