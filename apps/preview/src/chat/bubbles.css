@@ -15,6 +15,7 @@
 .thread li {
   position: relative;
   display: grid;
+  grid-template-columns: minmax(0, 1fr);
   gap: 2px;
   justify-items: start;
 }

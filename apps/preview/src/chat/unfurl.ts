@@ -1,4 +1,4 @@
-export interface LinkPreview {
+interface LinkPreview {
   title: string;
   description: string;
   imageUrl: string;
