@@ -1,4 +1,5 @@
 import { DELETED_MESSAGE, type Card } from '@aside/contract';
+import { createGate } from '@aside/stand-ins';
 import { expect } from 'vitest';
 import {
   changeSubscription,
@@ -48,6 +49,25 @@ test('deleting the account kills its token and cards, and clears the phone', asy
   await extension.getByText('50 left today').waitFor();
   expect(await extension.getByText('Question half typed').count()).toBe(0);
   expect(await storage(preview)).not.toMatch(new RegExp(`Question|${userId}|${token}`));
+});
+
+test('a deletion that is under way cannot be dismissed, so its failure is seen', async ({
+  preview,
+}) => {
+  const { app, page } = preview;
+  const gate = createGate();
+  await preview.openApp('Account');
+  await page.route('**/me', route =>
+    route.request().method() === 'DELETE' ? gate.opened.then(() => route.abort()) : route.fallback()
+  );
+  await button(app, 'Delete account').click();
+  await button(app, 'Delete everything').click();
+  await button(app, 'Close').click();
+  expect(await button(app, 'Cancel').isDisabled()).toBe(true);
+
+  gate.open();
+  await app.getByText('Deleting did not finish').waitFor();
+  await button(app, 'Cancel').click();
 });
 
 test('with an Apple subscription, deletion explains first and opens Manage', async ({
@@ -101,6 +121,16 @@ test('the app opens pages, Settings and Account for the extension', async ({ pre
   await openLink(preview, 'aside://account');
   await preview.app.getByText('0 of 50').waitFor();
   expect(await violations(preview.page)).toEqual([]);
+});
+
+test('a link from another app opens nothing but a web page', async ({ server, preview }) => {
+  const unsafe = ['javascript:alert(1)', 'tel:+15555550100', 'http://example.com/'];
+  for (const url of [...unsafe, `${server.url}@example.com/`]) {
+    await openLink(preview, `aside://open?url=${encodeURIComponent(url)}`);
+    await preview.app.getByText('The link could not be opened.').waitFor();
+    await preview.backToChat();
+  }
+  expect(preview.page.context().pages()).toHaveLength(1);
 });
 
 test('a screen that cannot be drawn offers a way back', async ({ server, visit }) => {

@@ -138,6 +138,14 @@ test('Clear all asks first, and then stops every card', async ({ server, preview
   expect(await storage(preview)).not.toContain('Question');
 });
 
+test('deleting the last answer takes its question off the phone too', async ({ preview }) => {
+  await preview.ask('Question of health');
+  await preview.closeExtension();
+  await preview.openApp('History');
+  await swipeAndDelete(preview, 'Question of health');
+  await eventually(() => storage(preview)).not.toContain('Question');
+});
+
 test('scrolling to the end brings the older requests', async ({ preview }) => {
   const { app, page } = preview;
   await subscribe(preview);

@@ -1,6 +1,6 @@
 import { randomFillSync } from 'node:crypto';
 import { LIMITS } from '@aside/contract';
-import type { Page } from 'playwright-core';
+import type { Locator, Page } from 'playwright-core';
 import sharp, { type Region } from 'sharp';
 import { expect } from 'vitest';
 import { button, eventually, test, violations, type PreviewPage } from './harness';
@@ -116,6 +116,21 @@ test('a photo outlives closing the extension, and removing it erases the copy', 
   expect(await preview.history()).toMatchObject([{ kind: 'text' }]);
 });
 
+test('Ask waits for a photo that is still on its way', async ({ preview }) => {
+  const { page, extension } = preview;
+  await preview.type('what is this?');
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    button(extension, 'Attach photo').click(),
+  ]);
+  await eventually(() => button(extension, 'Ask').isDisabled()).toBe(true);
+
+  const buffer = await plain(300, 200).jpeg().toBuffer();
+  await chooser.setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+  await preview.submit();
+  await eventually(() => preview.history()).toMatchObject([{ kind: 'vision' }]);
+});
+
 test('a failed upload sends no request, and Retry sends both', async ({ preview }) => {
   const { page, extension } = preview;
   const error = { code: 'unavailable', message: 'Try again in a moment.' };
@@ -163,6 +178,41 @@ captionTest('changing a caption and moving it costs no request', async ({ server
   expect(top + height).toBeLessThan(PICTURE.height * 0.25);
   expect(server.providers.calls).toHaveLength(1);
   expect((await result.me()).quota.used).toBe(1);
+});
+
+captionTest('Copy takes the image with its caption', async ({ result }) => {
+  const { page, extension } = result;
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await captionField(result).fill('Monday mood');
+  await button(extension, 'Copy').click();
+  await extension.getByText('Image copied').waitFor();
+  const bytes = await page.evaluate(async () => {
+    const [item] = await navigator.clipboard.read();
+    return new Uint8Array(await (await item!.getType('image/png')).arrayBuffer());
+  });
+  expect((await findLettering(Buffer.from(bytes))).contrast).toBeGreaterThan(200);
+});
+
+test('an image arrives with its top in view, and a keyboard brings up its caption', async ({
+  server,
+  visit,
+}) => {
+  const preview = await visit(server.url, { viewport: { width: 320, height: 640 } });
+  const { page, extension } = preview;
+  await preview.chooseModel('GPT Image');
+  await preview.ask('a cat surfing');
+  const send = button(extension, 'Send to chat');
+  const topOf = async (part: Locator) => (await part.boundingBox())!.y;
+  await send.click({ trial: true });
+  expect(await topOf(extension.getByText('a cat surfing'))).toBeGreaterThan(
+    await topOf(button(extension, 'New question'))
+  );
+
+  await captionField(preview).focus();
+  await page.setViewportSize({ width: 320, height: 460 });
+  await eventually(
+    async () => (await topOf(send)) - (await topOf(captionField(preview)))
+  ).toBeGreaterThan(100);
 });
 
 captionTest('a caption past the limit is kept, and not sent', async ({ result }) => {

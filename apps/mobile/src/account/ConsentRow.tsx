@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { withdrawConsent } from '../consent/consent';
-import { Row } from '../ui';
+import { ConfirmAttempt, Row } from '../ui';
 import { useUser } from '../user';
-import { ConfirmAttempt } from './ConfirmAttempt';
 
 export function ConsentRow(): ReactElement {
   const isGiven = useUser(state => state.me?.aiConsent);

@@ -2,9 +2,8 @@ import { NO_RECALL_MESSAGE, type Store } from '@aside/contract';
 import { useState, type ReactElement } from 'react';
 import { chargingStore } from '../pro/standing';
 import { manageSubscription } from '../pro/stores';
-import { Banner, Group, Row } from '../ui';
+import { Banner, ConfirmAttempt, Group, Row } from '../ui';
 import { useUser } from '../user';
-import { ConfirmAttempt } from './ConfirmAttempt';
 
 function SubscriptionWarning({ store }: { store: Store }): ReactElement {
   if (store === 'apple') {

@@ -7,11 +7,15 @@ import type { ChatHost } from '../device/chat-host/types';
 import { environment } from '../device/environment';
 import { switchOff } from '../location';
 import { Answer } from '../result/Answer';
+import { TapShield } from '../ui';
 import { onReconnect } from '../user';
 import { AskHeader } from './AskHeader';
 import { isComposing } from './state';
 import { dispatch, open, startFollowUp, submit, useAsk } from './use-ask';
 import { useDrawer } from './use-drawer';
+
+/** Ask, Cancel and Send to chat take turns in this much of the screen's foot. */
+const ACTIONS_HEIGHT = 72;
 
 function useOpening(): void {
   useEffect(() => {
@@ -32,6 +36,7 @@ export function AskFlow({ host, initialFollowUp }: AskFlowProps): ReactElement {
   const drawer = useDrawer(host);
   const isOpen = useAsk(state => state.isOpen);
   const Screen = useAsk(isComposing) ? Compose : Answer;
+  const isWorking = useAsk(state => state.job !== null);
   const isAskingConsent = useAsk(state => state.isAskingConsent);
   useOpening();
   useEffect(() => initialFollowUp && startFollowUp(initialFollowUp), [initialFollowUp]);
@@ -40,6 +45,7 @@ export function AskFlow({ host, initialFollowUp }: AskFlowProps): ReactElement {
     <View style={styles.flow}>
       <AskHeader />
       {isOpen && <Screen drawer={drawer} />}
+      <TapShield key={String(isWorking)} height={ACTIONS_HEIGHT} />
       <ConsentSheet
         visible={isAskingConsent}
         onAgreed={() => useAsk.getState().isAskingConsent && submit()}

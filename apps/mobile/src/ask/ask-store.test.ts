@@ -4,6 +4,7 @@ import { ApiError } from '../api/error';
 import type { AskOptions } from './ask-store';
 import type { Draft } from './draft';
 import { TIMED_OUT, UNHEARD } from './problems';
+import { forgetAsked } from './saved-ask';
 import { exampleRequest, FOLLOW_UP, PHOTO } from './testing/examples';
 import { TestPhone, type TestServer } from './testing/phone';
 
@@ -260,6 +261,19 @@ describe('reopening', () => {
     server.requests.clear();
     expect((await launch())()).toMatchObject({ answer: null, draft: { prompt: '', photo: null } });
     expect(phone.discarded).toEqual([PHOTO.uri]);
+  });
+
+  test('a deletion forgets the question that was answered, and no other', async () => {
+    const flow = await ask({ model: 'text_d' });
+    expect(await forgetAsked(phone.store)).toBeNull();
+    await finish('id-1');
+    expect(await forgetAsked(phone.store, 'id-0')).toBeNull();
+
+    await forgetAsked(phone.store, 'id-1');
+
+    expect([...phone.disk.values()].join()).not.toContain('Why?');
+    await flow().open();
+    expect(flow()).toMatchObject({ answer: null, draft: { prompt: '', model: 'text_d' } });
   });
 
   test('after an answer was put in the chat starts afresh, with the same model', async () => {

@@ -14,7 +14,7 @@ export interface AskOptions extends RunnerOptions {
   discardPhoto(uri: string): Promise<void>;
 }
 
-export interface AskStore extends AskState {
+interface AskStore extends AskState {
   /** False until what was saved has been read. */
   isOpen: boolean;
   /** For each opening, return and reconnection. Resolves once what was saved is showing. */

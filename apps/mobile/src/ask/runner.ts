@@ -24,7 +24,7 @@ export interface RunnerOptions {
 }
 
 /** The network's side of the flow. It runs one job at a time, and reports only through events. */
-export interface Runner {
+interface Runner {
   submit(draft: Draft, model: ModelId, pendingId: string | null): void;
   /** Follows a request from an earlier opening. `ifGone` is sent if the server has none. */
   reopen(id: string, model: ModelId, ifGone: AskEvent): void;

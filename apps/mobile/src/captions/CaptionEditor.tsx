@@ -19,7 +19,9 @@ const TOGGLES = {
 } as const;
 
 export interface CaptionEditorHandle {
-  /** Uploads the image with its caption drawn on, and gives its key. Nothing if it has none. */
+  /** A JPEG of the image with its caption drawn on. Nothing if it has none. */
+  draw(): Promise<ArrayBuffer | undefined>;
+  /** Uploads that, and gives its key. */
   upload(): Promise<string | undefined>;
 }
 
@@ -44,14 +46,17 @@ export function CaptionEditor(props: CaptionEditorProps): ReactElement {
   };
   const { to, ...toggle } = TOGGLES[position];
 
+  async function draw(): Promise<ArrayBuffer | undefined> {
+    if (!words) return undefined;
+    if (isCaptionTooLong(caption)) throw new ApiError('invalid_request', TOO_LONG);
+    // Without the wait, a quick tap on Send would capture the caption over nothing.
+    if (!(await load.settled) || !stage.current) throw new ApiError('invalid_image', NOT_LOADED);
+    return capture(stage.current, pixels);
+  }
+
   useImperativeHandle(ref, () => ({
-    async upload() {
-      if (!words) return undefined;
-      if (isCaptionTooLong(caption)) throw new ApiError('invalid_request', TOO_LONG);
-      // Without the wait, a quick tap on Send would capture the caption over nothing.
-      if (!(await load.settled) || !stage.current) throw new ApiError('invalid_image', NOT_LOADED);
-      return api.upload(await capture(stage.current, pixels));
-    },
+    draw,
+    upload: () => draw().then(jpeg => jpeg && api.upload(jpeg)),
   }));
 
   return (

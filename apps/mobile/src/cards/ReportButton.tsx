@@ -19,8 +19,8 @@ import {
   showNotice,
   Text,
   TextField,
+  useAttempt,
 } from '../ui';
-import { useAttempt } from './use-attempt';
 
 interface ReportButtonProps {
   target: { shareToken: string } | { requestId: string };

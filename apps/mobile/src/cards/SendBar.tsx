@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { api } from '../api';
 import type { ChatHost, SendWay } from '../device/chat-host/types';
 import { SendWarning } from '../location';
-import { Banner, Button, SPACE } from '../ui';
-import { useAttempt } from './use-attempt';
+import { Banner, Button, SPACE, useAttempt } from '../ui';
 
 const WAY_NAMES: Record<SendWay, string> = { card: 'Card', link: 'Link', photo: 'Photo' };
 

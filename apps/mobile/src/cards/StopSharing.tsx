@@ -1,8 +1,7 @@
 import { DELETED_MESSAGE, NO_RECALL_MESSAGE, type AskRequest } from '@aside/contract';
 import { useState, type ReactElement } from 'react';
 import { api, hasCode } from '../api';
-import { Banner, ConfirmSheet, showNotice } from '../ui';
-import { useAttempt } from './use-attempt';
+import { Banner, ConfirmAttempt } from '../ui';
 
 interface StopSharingProps {
   request: AskRequest;
@@ -21,15 +20,7 @@ async function revokeCards(requestId: string): Promise<void> {
 
 /** Shown only while the request has a card. */
 export function StopSharing({ request, onStopped }: StopSharingProps): ReactElement {
-  const attempt = useAttempt();
   const [isAsking, setAsking] = useState(false);
-
-  async function stop(): Promise<void> {
-    await revokeCards(request.id);
-    setAsking(false);
-    showNotice('No longer shared');
-    onStopped();
-  }
 
   return (
     <>
@@ -42,18 +33,16 @@ export function StopSharing({ request, onStopped }: StopSharingProps): ReactElem
           action={{ label: 'Stop sharing', onPress: () => setAsking(true) }}
         />
       )}
-      <ConfirmSheet
+      <ConfirmAttempt
         visible={isAsking}
         title="Stop sharing?"
         message={`Its cards and links will read “${DELETED_MESSAGE}”, and it will stay in your History. ${NO_RECALL_MESSAGE}`}
         confirmLabel="Stop sharing"
-        destructive
-        busy={attempt.busy}
-        onConfirm={() => attempt.run(stop)}
+        work={() => revokeCards(request.id).then(onStopped)}
+        doneNotice="No longer shared"
+        failedTitle="Still shared"
         onClose={() => setAsking(false)}
-      >
-        {attempt.error && <Banner tone="danger" title="Still shared" detail={attempt.error} />}
-      </ConfirmSheet>
+      />
     </>
   );
 }

@@ -1,6 +1,6 @@
 export { shareTokenOf } from '@aside/contract';
 export { CardDetail } from './CardDetail';
-export { followUpFields, followUpOf, type FollowUp } from './follow-up';
+export { followUpOf, type FollowUp } from './follow-up';
 export { FollowUpChip } from './FollowUpChip';
 export { ReportButton } from './ReportButton';
 export { SendBar } from './SendBar';

@@ -2,7 +2,7 @@ import type { OpenedCard } from '@aside/contract';
 import { useCallback, useEffect, useState } from 'react';
 import { api, hasCode, messageOf } from '../api';
 import { environment } from '../device/environment';
-import { useConnection } from '../user';
+import { onReconnect } from '../user';
 
 export type CardState =
   | { status: 'loading' | 'deleted' | 'offline' }
@@ -38,10 +38,7 @@ export function useCard(shareToken: string): { state: CardState; retry: () => vo
   }, [shareToken, looks]);
 
   useEffect(() => environment.onForeground(lookAgain), [lookAgain]);
-  useEffect(
-    () => useConnection.subscribe((now, before) => now.online && !before.online && lookAgain()),
-    [lookAgain]
-  );
+  useEffect(() => onReconnect(lookAgain), [lookAgain]);
 
   return {
     state,

@@ -1,9 +1,7 @@
 import { APP_NAME } from '@aside/contract';
 import type { ReactElement } from 'react';
-import { useAttempt } from '../cards/use-attempt';
 import { environment } from '../device/environment';
-import { openLink } from '../result/open-link';
-import { Banner, Button, Group, Row, Sheet, Skeleton, Text } from '../ui';
+import { Banner, Button, Group, openLink, Row, Sheet, Skeleton, Text, useAttempt } from '../ui';
 import { useModels } from '../user';
 import { giveConsent } from './consent';
 import { recipientsOf } from './recipients';

@@ -1,6 +1,6 @@
 import type { ModelInfo } from '@aside/contract';
 
-export interface Recipient {
+interface Recipient {
   provider: string;
   labels: string[];
 }

@@ -1,7 +1,6 @@
 import { NO_RECALL_MESSAGE } from '@aside/contract';
 import { useState, type ReactElement } from 'react';
-import { ConfirmAttempt } from '../account/ConfirmAttempt';
-import { Button } from '../ui';
+import { Button, ConfirmAttempt } from '../ui';
 import { clearHistory } from './use-history';
 
 export function ClearAll({ hasItems }: { hasItems: boolean }): ReactElement {

@@ -50,6 +50,7 @@ function Answered({
   return (
     <Exchange
       prompt={request.prompt}
+      endsInField={response.imageUrl !== null}
       footer={
         <>
           <OfflineBanner />
@@ -61,7 +62,7 @@ function Answered({
                 prepareImage={async () => editor.current?.upload()}
               />
             </View>
-            <CopyButton response={response} />
+            <CopyButton response={response} drawCaptioned={async () => editor.current?.draw()} />
           </View>
         </>
       }

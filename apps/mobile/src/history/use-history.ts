@@ -2,8 +2,10 @@ import { SECOND_MS } from '@aside/contract';
 import { Image } from 'expo-image';
 import { useEffect } from 'react';
 import { api, hasEnded, messageOf } from '../api';
+import { forgetAsked } from '../ask/saved-ask';
 import { environment } from '../device/environment';
-import { cacheStore } from '../device/key-value';
+import { cacheStore, sharedStore } from '../device/key-value';
+import { photos } from '../device/photos';
 import { showNotice } from '../ui';
 import { onReconnect, onUserCleared, useConnection, useUser } from '../user';
 import { visibleItems } from './history-state';
@@ -22,12 +24,19 @@ function dropCachedImages(): void {
   void Image.clearDiskCache();
 }
 
+/** The ask flow keeps its last question and photo for Regenerate. */
+async function dropLastQuestion(id?: string): Promise<void> {
+  const photo = (await forgetAsked(sharedStore, id))?.photo;
+  if (photo) await photos.discard(photo.uri).catch(() => undefined);
+}
+
 export async function deleteFromHistory(id: string): Promise<void> {
   const { state, remove } = useHistory.getState();
   const hasImage = state.items.some(item => item.id === id && item.response?.imageUrl);
   try {
     await remove(id);
     if (hasImage) dropCachedImages();
+    await dropLastQuestion(id);
   } catch (error) {
     showNotice(`Not deleted. ${messageOf(error)}`, 'error');
   }
@@ -36,6 +45,7 @@ export async function deleteFromHistory(id: string): Promise<void> {
 export async function clearHistory(): Promise<void> {
   await useHistory.getState().clear();
   dropCachedImages();
+  await dropLastQuestion();
 }
 
 /** Keeps History that of the present user, and current. The app's root calls it once. */

@@ -6,7 +6,7 @@ const APPROXIMATE_FROM_M = 1000;
 const ON = ['asking', 'locating', 'ready', 'approximate', 'noFix'] as const;
 
 /** `lapsed`: an "Allow Once" ran out, so turning the toggle on will ask again. */
-export type LocationStatus = (typeof ON)[number] | 'off' | 'lapsed' | Barrier;
+type LocationStatus = (typeof ON)[number] | 'off' | 'lapsed' | Barrier;
 
 /** It holds no coordinates: they go from the system straight into a request. */
 export interface LocationState {

@@ -10,11 +10,11 @@ import {
 } from './location-state';
 
 /** A car moves about 500 m in the 30 s for which a fix is fresh. */
-export const FIX_LIMITS = { maximumAge: 30 * SECOND_MS, timeout: 15 * SECOND_MS };
+const FIX_LIMITS = { maximumAge: 30 * SECOND_MS, timeout: 15 * SECOND_MS };
 /** How long a submit waits before it offers to go without. */
 export const PATIENCE_MS = 3 * SECOND_MS;
 
-export interface LocationStore extends LocationState {
+interface LocationStore extends LocationState {
   /** The only thing that shows the system's prompt. */
   switchOn(): Promise<void>;
   /** A submit that is waiting goes on without a location. */

@@ -2,7 +2,7 @@ import { APP_SCHEME } from '@aside/contract';
 
 type AppLink =
   | { type: 'upgrade' | 'account' | 'settings' }
-  /** A page that the iOS extension cannot open by itself. */
+  /** A page that the iOS extension cannot open by itself. The opener refuses an unsafe one. */
   | { type: 'open'; url: string };
 
 const PLACE = new RegExp(`^${APP_SCHEME}://(upgrade|account|settings)/?(?:[?#]|$)`, 'i');
@@ -17,10 +17,9 @@ function decode(text: string): string {
 }
 
 /** Any app can send one of these, so none of them buys, asks or deletes anything. */
-export function parseAppLink(link: string, serverUrl: string): AppLink | null {
+export function parseAppLink(link: string): AppLink | null {
   const place = PLACE.exec(link)?.[1]?.toLowerCase();
   if (place === 'upgrade' || place === 'account' || place === 'settings') return { type: place };
   const url = decode(OPEN.exec(link)?.[1] ?? '');
-  const mayOpen = /^https:\/\//i.test(url) || url.startsWith(`${serverUrl}/`);
-  return mayOpen ? { type: 'open', url } : null;
+  return url ? { type: 'open', url } : null;
 }

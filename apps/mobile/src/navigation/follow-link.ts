@@ -1,9 +1,8 @@
 import { createNavigationContainerRef, StackActions } from '@react-navigation/native';
 import { shareTokenOf } from '../cards';
-import { environment } from '../device/environment';
 import { parseAppLink } from './app-link';
 import { openSettings } from '../location/open-settings';
-import { openLink } from '../result/open-link';
+import { openLink } from '../ui';
 import type { Routes } from './routes';
 
 export const navigator = createNavigationContainerRef<Routes>();
@@ -12,7 +11,7 @@ export const navigator = createNavigationContainerRef<Routes>();
 export function followLink(url: string): void {
   const shareToken = shareTokenOf(url);
   if (shareToken) return navigator.navigate('Card', { shareToken });
-  const link = parseAppLink(url, environment.serverUrl);
+  const link = parseAppLink(url);
   switch (link?.type) {
     case 'upgrade':
       return navigator.navigate('Upgrade');

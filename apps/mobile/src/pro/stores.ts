@@ -1,7 +1,6 @@
 import type { Store } from '@aside/contract';
 import { billing } from '../device/billing';
-import { openLink } from '../result/open-link';
-import { showNotice } from '../ui';
+import { openLink, showNotice } from '../ui';
 
 /** As each reads in the middle of a sentence. */
 export const STORE_NAMES: Record<Store, string> = {

@@ -4,14 +4,19 @@ import type { ReactElement } from 'react';
 import { IconButton, showNotice } from '../ui';
 import { copyImage } from './copy-image';
 import { textToCopy } from './copy-text';
+import type { ImageSource } from './image-source';
 
-async function copy(response: AskResponse): Promise<string> {
-  if (response.imageUrl) return copyImage(response.imageUrl);
+interface CopyButtonProps extends Pick<ImageSource, 'drawCaptioned'> {
+  response: AskResponse;
+}
+
+async function copy({ response, drawCaptioned }: CopyButtonProps): Promise<string> {
+  if (response.imageUrl) return copyImage({ url: response.imageUrl, drawCaptioned });
   Clipboard.setString(textToCopy(response));
   return 'Copied';
 }
 
-export function CopyButton({ response }: { response: AskResponse }): ReactElement {
+export function CopyButton(props: CopyButtonProps): ReactElement {
   return (
     <IconButton
       small
@@ -19,7 +24,7 @@ export function CopyButton({ response }: { response: AskResponse }): ReactElemen
       label="Copy"
       variant="neutral"
       onPress={() =>
-        copy(response).then(showNotice, () => showNotice('It could not be copied.', 'error'))
+        copy(props).then(showNotice, () => showNotice('It could not be copied.', 'error'))
       }
     />
   );

@@ -18,9 +18,12 @@ export function Exchange({ prompt, footer, endsInField, children }: ExchangeProp
   const [isWhole, setWhole] = useState(false);
   const scroller = useRef<ScrollView>(null);
   const room = useRef(0);
+  const hasFocus = useRef(false);
 
   function resize({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (endsInField && layout.height < room.current) scroller.current?.scrollToEnd();
+    // A footer that grows takes room too, and must not push the top of a new image out of view.
+    const isKeyboard = endsInField && hasFocus.current && layout.height < room.current;
+    if (isKeyboard) scroller.current?.scrollToEnd();
     room.current = layout.height;
   }
 
@@ -29,6 +32,8 @@ export function Exchange({ prompt, footer, endsInField, children }: ExchangeProp
       <ScrollView
         ref={scroller}
         onLayout={resize}
+        onFocus={() => (hasFocus.current = true)}
+        onBlur={() => (hasFocus.current = false)}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}

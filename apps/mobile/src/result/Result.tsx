@@ -44,7 +44,7 @@ export function ResultActions({
           label="Edit prompt"
           onPress={() => dispatch({ type: 'promptReopened' })}
         />
-        <CopyButton response={response} />
+        <CopyButton response={response} drawCaptioned={async () => editor.current?.draw()} />
       </View>
       <SendBar request={request} host={host} prepareImage={async () => editor.current?.upload()} />
     </>

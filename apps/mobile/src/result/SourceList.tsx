@@ -1,8 +1,7 @@
 import { NO_SOURCES_MESSAGE, sourceCountLabel, type Source } from '@aside/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Group, Icon, SPACE, Text, Touchable, useTheme } from '../ui';
-import { openLink } from './open-link';
+import { Group, Icon, openLink, SPACE, Text, Touchable, useTheme } from '../ui';
 
 function SourceRow({ source: { index, title, url, domain } }: { source: Source }): ReactElement {
   const { colors, fontScale } = useTheme();

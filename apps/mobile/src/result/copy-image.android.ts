@@ -1,7 +1,8 @@
 import Clipboard from '@react-native-clipboard/clipboard';
+import type { CopyImage } from './image-source';
 
 /** The library can put only text on Android's clipboard. */
-export async function copyImage(url: string): Promise<string> {
+export const copyImage: CopyImage = async ({ url }) => {
   Clipboard.setString(url);
   return 'Link to the image copied';
-}
+};

@@ -1,18 +1,11 @@
 import Clipboard from '@react-native-clipboard/clipboard';
+import { readImage, type CopyImage } from './image-source';
 
-function toBase64(blob: Blob): Promise<string> {
-  return new Promise((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onload = () => resolve(String(reader.result).replace(/^[^,]*,/, ''));
-    reader.onerror = reject;
-    reader.readAsDataURL(blob);
-  });
-}
+// Hermes has it, but React Native's types leave it out.
+declare const btoa: (bytes: string) => string;
 
-/** Gives the words that say what was copied. */
-export async function copyImage(url: string): Promise<string> {
-  const reply = await fetch(url);
-  if (!reply.ok) throw new Error(`The image answered ${reply.status}`);
-  Clipboard.setImage(await toBase64(await reply.blob()));
+export const copyImage: CopyImage = async source => {
+  const bytes = new Uint8Array(await readImage(source));
+  Clipboard.setImage(btoa(Array.from(bytes, byte => String.fromCharCode(byte)).join('')));
   return 'Image copied';
-}
+};

@@ -23,17 +23,21 @@ export function ConfirmSheet({
   destructive,
   busy,
   onConfirm,
+  onClose,
   children,
   ...sheet
 }: ConfirmSheetProps): ReactElement {
   const variant = destructive ? 'danger' : 'filled';
+  // It is too late to cancel, and closing would hide a failure.
+  const close = (): void => void (busy || onClose());
   return (
     <Sheet
       {...sheet}
+      onClose={close}
       footer={
         <>
           <Button label={confirmLabel} variant={variant} busy={busy} onPress={onConfirm} />
-          <Button label="Cancel" variant="plain" onPress={sheet.onClose} />
+          <Button label="Cancel" variant="plain" disabled={busy} onPress={close} />
         </>
       }
     >

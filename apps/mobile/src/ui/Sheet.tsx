@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { IconButton } from './Button';
 import { FrameContext, useOverlay } from './overlay';
+import { TapShield } from './TapShield';
 import { Text } from './Text';
 import { SPACE, useTheme } from './theme';
 import { useDialogFocus } from './use-dialog-focus';
@@ -27,7 +28,14 @@ interface SheetProps {
 export function Sheet(props: SheetProps): null {
   const [isOnScreen, setOnScreen] = useState(false);
   if (props.visible && !isOnScreen) setOnScreen(true);
-  useOverlay(isOnScreen && <Panel {...props} onHidden={() => setOnScreen(false)} />);
+  useOverlay(
+    isOnScreen && (
+      <>
+        <Panel {...props} onHidden={() => setOnScreen(false)} />
+        <TapShield />
+      </>
+    )
+  );
   return null;
 }
 

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Action } from './Banner';
 import { Button } from './Button';
@@ -13,7 +13,6 @@ interface StateMessageProps {
   detail?: string;
   tone?: Tone;
   action?: Action;
-  children?: ReactNode;
 }
 
 /** An empty or failed screen, centred in the room that it is given. */
@@ -23,7 +22,6 @@ export function StateMessage({
   detail,
   tone = 'accent',
   action,
-  children,
 }: StateMessageProps): ReactElement {
   const { colors } = useTheme();
   const { ground, ink } = TONES[tone];
@@ -43,7 +41,6 @@ export function StateMessage({
         )}
       </View>
       {action && <Button variant="tinted" {...action} />}
-      {children}
     </View>
   );
 }

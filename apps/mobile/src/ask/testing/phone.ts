@@ -1,7 +1,7 @@
 import type { AskRequest, NewRequest } from '@aside/contract';
 import { hasEnded } from '../../api/client';
 import { ApiError } from '../../api/error';
-import type { KeyValueStore } from '../../device/key-value/types';
+import { createMemoryStore } from '../../device/key-value/memory';
 import { createAskStore, type AskOptions } from '../ask-store';
 import { exampleRequest } from './examples';
 
@@ -32,7 +32,8 @@ export class TestServer implements AskApi {
     return this.read(id);
   }
 
-  async getRequest(id: string, { wait = 0, after = 0 } = {}): Promise<AskRequest> {
+  /** As on the server, a poll with no `after` is held until the request ends. */
+  async getRequest(id: string, { wait = 0, after = Infinity } = {}): Promise<AskRequest> {
     const request = this.read(id);
     if (!wait || hasEnded(request) || (request.draft?.cursor ?? 0) > after) return request;
     await new Promise<void>(resolve => this.wakers.push(resolve));
@@ -65,14 +66,8 @@ export class TestPhone {
   readonly server = new TestServer();
   readonly disk = new Map<string, string>();
   readonly discarded: string[] = [];
+  readonly store = createMemoryStore(this.disk);
   private ids = 0;
-
-  private readonly store: KeyValueStore = {
-    get: async key => this.disk.get(key) ?? null,
-    set: async (key, value) => void this.disk.set(key, value),
-    remove: async key => void this.disk.delete(key),
-    clear: async () => this.disk.clear(),
-  };
 
   async launch(options: Partial<AskOptions> = {}): Promise<ReturnType<typeof createAskStore>> {
     const flow = createAskStore({

@@ -2,8 +2,7 @@ import type { Source } from '@aside/contract';
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ASTNode } from 'react-native-markdown-display';
-import { MONOSPACE, Span, TYPE, useTheme } from '../../ui';
-import { openLink } from '../open-link';
+import { MONOSPACE, openLink, Span, TYPE, useTheme } from '../../ui';
 
 export const SourcesContext = createContext<Source[]>([]);
 

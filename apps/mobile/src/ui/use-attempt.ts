@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { messageOf } from '../api';
+import { messageOf } from '../api/error';
 
 interface Attempt {
   busy: boolean;

@@ -1,6 +1,8 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { useAttempt } from '../cards/use-attempt';
-import { Banner, ConfirmSheet, showNotice } from '../ui';
+import { Banner } from './Banner';
+import { ConfirmSheet } from './ConfirmSheet';
+import { showNotice } from './notices';
+import { useAttempt } from './use-attempt';
 
 interface ConfirmAttemptProps extends Omit<ComponentProps<typeof ConfirmSheet>, 'onConfirm'> {
   work: () => Promise<void>;
