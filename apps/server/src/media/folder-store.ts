@@ -2,7 +2,7 @@ import { mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { FileStore } from './file-store';
 
-export const MEDIA_FOLDER = 'media';
+const MEDIA_FOLDER = 'media';
 
 async function syncFolder(path: string): Promise<void> {
   // Windows cannot open a folder, and journals a new name by itself.

@@ -8,6 +8,7 @@ import { expireMedia, keepMedia, saveMedia } from '../media/media';
 import type { Services } from '../services';
 import { tryLockUser } from '../sessions/users';
 import type { RequestRow } from '../storage/schema';
+import { findRequest } from './queries';
 import { settle, UNAVAILABLE, type Ending } from './settle';
 
 /** An accepted request, with the parts that live only in memory. */
@@ -73,18 +74,10 @@ function storeEnding(
       : [];
   return storage.write(async trx => {
     const user = await tryLockUser(trx, userId);
-    const isSettled = user && (await settle(trx, user, id, ending, clock.now()));
+    if (user) await settle(trx, user, id, ending, clock.now());
     if (keys.length === 0) return;
-    // A retry may follow a commit that did land, so the row says whether the image is wanted.
-    const isWanted =
-      isSettled ||
-      (await trx
-        .selectFrom('requests')
-        .select('id')
-        .where('id', '=', id)
-        .where('status', '=', 'done')
-        .executeTakeFirst());
-    await (isWanted ? keepMedia(trx, keys, id) : expireMedia(trx, 'key', keys));
+    const isDone = (await findRequest(trx, userId, id))?.status === 'done';
+    await (isDone ? keepMedia(trx, keys, id) : expireMedia(trx, 'key', keys));
   });
 }
 

@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import { SetupError } from '../settings/settings';
 import type { Db } from './schema';
 
-export const DUMP_FILE = 'aside.dump';
+const DUMP_FILE = 'aside.dump';
 
 /** Runs pg_dump, and lists the media, on one and the same snapshot. */
 export function dump(db: Db, connectionString: string, folder: string): Promise<string[]> {
