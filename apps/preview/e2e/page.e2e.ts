@@ -52,3 +52,11 @@ test.for([
   await button(page, 'Start over').click();
   await check();
 });
+
+test("a card keeps the thread's margin on a small phone", async ({ server, visit }) => {
+  const preview = await visit(server.url, SMALL_PHONE);
+  await preview.ask('Which is larger?');
+  await preview.send();
+  const { x, width } = (await preview.bubbles.boundingBox())!;
+  expect(x + width).toBe(SMALL_PHONE.viewport.width - 12);
+});
