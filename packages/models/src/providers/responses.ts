@@ -44,7 +44,7 @@ function requestFor(call: TextCall, extras: Extras): ResponseCreateParamsStreami
   };
 }
 
-function answerOf(event: FinalEvent, { streamed, closed }: Transcript): RawAnswer {
+function answerOf(event: FinalEvent, transcript: Transcript): RawAnswer {
   const { status, error, incomplete_details, output, usage } = event.response ?? {};
   const endedAs = (name: Reply['status']): boolean =>
     status === name || event.type === `response.${name}`;
@@ -52,7 +52,7 @@ function answerOf(event: FinalEvent, { streamed, closed }: Transcript): RawAnswe
   // Perplexity puts the error on the event itself.
   if (endedAs('failed') || endedAs('cancelled')) throw faultFrom(error ?? event);
   return {
-    ...readOutput([output ?? [], streamed, closed]),
+    ...readOutput([output ?? [], ...transcript.take()]),
     isCutShort: endedAs('incomplete'),
     tokensIn: usage?.input_tokens ?? null,
     tokensOut: usage?.output_tokens ?? null,
@@ -86,7 +86,7 @@ export async function respond(call: TextCall, line: Line, extras: Extras): Promi
         transcript.addResults(event.results);
         break;
       case 'response.output_item.done':
-        if (event.item) transcript.closed.push(event.item);
+        if (event.item) transcript.closeItem(event.item);
         break;
       case 'response.refusal.delta':
       case 'response.refusal.done':

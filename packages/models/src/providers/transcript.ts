@@ -3,9 +3,9 @@ import type { Item, MessageItem, Part, Result } from './output';
 /** Rebuilds a Responses reply from its events, for when the final one does not repeat it all. */
 export class Transcript {
   /** Each item as it was announced, with the words and annotations that followed. */
-  readonly streamed: Item[] = [];
+  private readonly streamed: Item[] = [];
   /** Each item as its closing event gave it. */
-  readonly closed: Item[] = [];
+  private readonly closed: Item[] = [];
   private readonly messages = new Map<number | undefined, Part[]>();
   private parts: Part[] | undefined;
   private part: Part | undefined;
@@ -18,6 +18,10 @@ export class Transcript {
       this.parts = undefined;
       this.streamed.push(item);
     }
+  }
+
+  closeItem(item: Item): void {
+    this.closed.push(item);
   }
 
   openPart(): Part {
@@ -39,6 +43,16 @@ export class Transcript {
 
   addResults(results: Result[] | undefined): void {
     this.streamed.push({ type: 'search_results', results });
+  }
+
+  /**
+   * Gives both copies and forgets them. Skimmed words are slices that keep whole network reads
+   * alive, and leaving those to the garbage collector makes an answer a third dearer.
+   */
+  take(): Item[][] {
+    this.messages.clear();
+    this.parts = this.part = undefined;
+    return [this.streamed.splice(0), this.closed.splice(0)];
   }
 
   private openMessage(item: MessageItem, index?: number): Part[] {
