@@ -5,17 +5,21 @@ import { promisify } from 'node:util';
 import { expect } from 'vitest';
 import { createCall, createUser } from '../apps/server/src/testing';
 import { test } from '../apps/server/src/testing/fixtures';
+import { version } from '../package.json';
 
 async function npm(args, cwd) {
   // The settings that `npm run` hands down would point this npm back at the checkout.
   const env = Object.fromEntries(
     Object.entries(process.env).filter(([name]) => !/^npm_/.test(name))
   );
-  return (await promisify(execFile)('npm', args, { cwd, env })).stdout.trim();
+  await promisify(execFile)('npm', args, { cwd, env });
 }
 
 const SOURCES = {
-  'npm pack': async folder => join(folder, await npm(['pack', '--pack-destination', folder])),
+  async 'npm pack'(folder) {
+    await npm(['pack', '--pack-destination', folder]);
+    return join(folder, `aside-${version}.tgz`);
+  },
   'a git URL': async () => `git+${pathToFileURL(process.cwd())}`,
 };
 
