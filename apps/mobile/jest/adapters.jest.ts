@@ -103,3 +103,8 @@ it('does not start an opening at the size in which the last one closed', async (
   chatHost.subscribe(next);
   expect(next).not.toHaveBeenCalled();
 });
+
+it('clears the attached photos and the last picture sent, for a deleted account', async () => {
+  await require('../src/device/photos').photos.discardAll();
+  expect(require('expo-file-system').deletedFolders).toEqual(['photos', 'outgoing']);
+});

@@ -23,6 +23,7 @@ function keychainOver(items: LibraryState['keychain']): object {
 }
 
 function fileSystemOver(downloads: string[]): object {
+  const deletedFolders: (string | undefined)[] = [];
   class File {
     exists = true;
     constructor(readonly uri: string) {}
@@ -37,9 +38,17 @@ function fileSystemOver(downloads: string[]): object {
     }
   }
   class Directory {
+    exists = true;
+    readonly name: string | undefined;
+    constructor(...path: string[]) {
+      this.name = path.at(-1);
+    }
     create(): void {}
+    delete(): void {
+      deletedFolders.push(this.name);
+    }
   }
-  return { File, Directory, Paths: {} };
+  return { File, Directory, Paths: {}, deletedFolders };
 }
 
 /** Stands in for the libraries whose work is native, with their makers' own mocks where they have one. */

@@ -1,9 +1,16 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
+import { sharedCache } from '../environment/shared-cache';
 
-/** Keeps only the newest picture, in the one folder that Android's file provider exposes. */
-export async function downloadOutgoing(imageUrl: string): Promise<string> {
-  const folder = new Directory(Paths.cache, 'outgoing');
+/** Empties the one folder that Android's file provider exposes. The iOS app can reach it too. */
+export function discardOutgoing(): Directory {
+  const folder = new Directory(sharedCache(), 'outgoing');
   if (folder.exists) folder.delete();
-  folder.create();
+  return folder;
+}
+
+/** Keeps only the newest picture. */
+export async function downloadOutgoing(imageUrl: string): Promise<string> {
+  const folder = discardOutgoing();
+  folder.create({ intermediates: true });
   return (await File.downloadFileAsync(imageUrl, folder)).uri;
 }

@@ -1,5 +1,6 @@
 import { File } from 'expo-file-system';
 import { launchImageLibrary } from 'react-native-image-picker';
+import { discardOutgoing } from '../chat-host/download';
 import { photoFolder, shrinkPhoto } from './shrink';
 import type { Photos } from './types';
 
@@ -33,5 +34,8 @@ export const photos: Photos = {
   },
   readBytes: uri => new File(uri).arrayBuffer(),
   discard,
-  discardAll: async () => photoFolder().delete(),
+  async discardAll() {
+    photoFolder().delete();
+    discardOutgoing();
+  },
 };
