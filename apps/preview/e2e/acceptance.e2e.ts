@@ -46,7 +46,7 @@ test('2. Text answer with sources', async ({ preview }) => {
   const { extension } = preview;
   await preview.ask('latest Mars mission news');
 
-  await extension.getByText(/This is a demo answer about .*Mars mission news/).waitFor();
+  await extension.getByText('This is a demo answer about “latest” and “mission”.').waitFor();
   await extension.getByText('49 left today').waitFor();
   const source = extension.getByRole('link', { name: /^1\. / });
   const url = await preview.linkOpenedBy(() => source.click());

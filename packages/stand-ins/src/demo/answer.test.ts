@@ -7,27 +7,16 @@ import { demoAnswer } from './answer';
 const firstLine = (prompt: string) =>
   toPlainText(demoAnswer({ model: 'gpt', prompt }).text).split('\n')[0];
 
-const quoting = (quote: string) => `This is a demo answer about your question: “${quote}”`;
-
 it.each([
-  'Is a tomato a fruit?',
-  'what plant is this',
-  '¿A qué hora abre?',
-  '東京の天気は？',
-  'هل الطماطم فاكهة؟',
-  '???',
-  '**a[1]** & `b` <i> C:\\*',
-])('says that it is a demo, and quotes %j as typed', prompt => {
-  expect(firstLine(prompt)).toBe(quoting(prompt));
-});
-
-it.each([
-  ['lines are joined', 'Two\n\nlines', 'Two lines'],
-  ['it is cut between words', 'trains '.repeat(20), `${'trains '.repeat(11).trim()}…`],
-  ['one long word is cut', `a ${'b'.repeat(99)}`, `a ${'b'.repeat(78)}…`],
-  ['no emoji is split', `a${'👨‍👩‍👧'.repeat(20)}`, `a${'👨‍👩‍👧'.repeat(9)}…`],
-])('keeps the quote to one short line: %s', (_, prompt, quote) => {
-  expect(firstLine(prompt)).toBe(quoting(quote));
+  ['Is a tomato a fruit?', '“tomato” and “fruit”'],
+  ['Where should we get dinner nearby tonight?', '“should”, “dinner” and “tonight”'],
+  ['東京の天気は？', '“東京” and “天気”'],
+  ['هل الطماطم فاكهة؟', '“الطماطم” and “فاكهة”'],
+  ['**__init__** <i>', '“__init__”'],
+  ['???', 'your question'],
+  ['b'.repeat(99), 'your question'],
+])('says that it is a demo, and names words of %j without quoting it', (prompt, topic) => {
+  expect(firstLine(prompt)).toBe(`This is a demo answer about ${topic}.`);
 });
 
 it('mentions a photo, an earlier answer and a town only when it is given them', () => {

@@ -2,7 +2,8 @@ import type { Answer, Question } from '../providers/types';
 
 type Lead = [advice: string, site: string, searchUrl: string];
 
-const QUOTE_UNITS = 80;
+const KEYWORDS = 3;
+const KEYWORD_UNITS = 40;
 
 const BACKGROUND: Lead = [
   '**Background:** start with the encyclopedia',
@@ -26,19 +27,15 @@ const WEB: Lead = [
   'https://duckduckgo.com/?q=',
 ];
 
-/** Where the word or character that crosses the limit begins. */
-function cutAt(line: string, granularity: 'word' | 'grapheme'): number {
-  const segments = new Intl.Segmenter('en', { granularity }).segment(line);
-  return segments.containing(QUOTE_UNITS)?.index ?? line.length;
-}
-
-/** The question as typed, on one line, and short enough to quote and to search for. */
-function quoteOf(prompt: string): string {
-  const line = prompt.replace(/\s+/g, ' ');
-  if (line.length <= QUOTE_UNITS) return line;
-  const afterWord = cutAt(line, 'word');
-  const end = afterWord > QUOTE_UNITS / 2 ? afterWord : cutAt(line, 'grapheme');
-  return `${line.slice(0, end).trimEnd()}…`;
+/** The question's longest words. The answer goes on a card, which must not show the question. */
+function keywordsOf(prompt: string): string[] {
+  const words = [...new Intl.Segmenter('en', { granularity: 'word' }).segment(prompt)]
+    .filter(({ isWordLike, segment }) => isWordLike && segment.length <= KEYWORD_UNITS)
+    .map(({ segment }) => segment);
+  const distinct = [...new Set(words)];
+  const count = Math.min(KEYWORDS, Math.ceil(distinct.length / 2));
+  const longest = distinct.toSorted((a, b) => b.length - a.length).slice(0, count);
+  return distinct.filter(word => longest.includes(word));
 }
 
 function escapeMarkdown(text: string): string {
@@ -52,8 +49,10 @@ function leadsFor(model: string): Lead[] {
 
 /** Made from the question alone. It states no facts, and its sources are only searches. */
 export function demoAnswer({ model, prompt, photo, isFollowUp, instructions }: Question): Answer {
-  const quote = quoteOf(prompt);
-  const query = new URLSearchParams({ q: quote.replace(/…$/, '') }).toString().slice('q='.length);
+  const keywords = keywordsOf(prompt);
+  const topic =
+    new Intl.ListFormat('en-GB').format(keywords.map(word => `“${word}”`)) || 'your question';
+  const query = new URLSearchParams({ q: keywords.join(' ') }).toString().slice('q='.length);
   const leads = leadsFor(model);
   const town = /^They are near ([^,(\n]+)/m.exec(instructions ?? '')?.[1]?.trim();
   const extras = [
@@ -62,7 +61,7 @@ export function demoAnswer({ model, prompt, photo, isFollowUp, instructions }: Q
     town && `It would know that you are near **${escapeMarkdown(town)}**.`,
   ];
   const paragraphs = [
-    `**This is a demo answer** about your question: “${escapeMarkdown(quote)}”`,
+    `**This is a demo answer** about ${escapeMarkdown(topic)}.`,
     ['With a provider key, the model would search the web and answer here.', ...extras]
       .filter(Boolean)
       .join(' '),
@@ -72,7 +71,7 @@ export function demoAnswer({ model, prompt, photo, isFollowUp, instructions }: Q
   return {
     text: paragraphs.join('\n\n'),
     sources: leads.map(([, site, searchUrl]) => ({
-      title: `Search ${site} for “${quote}”`,
+      title: `Search ${site} for ${topic}`,
       url: `${searchUrl}${query}`,
     })),
   };
