@@ -115,7 +115,8 @@ export class Exchange implements Dispatcher.DispatchHandler {
     this.chunks = [];
     if (chunks.length === 0 || this.isAnswered || this.fault) return;
     try {
-      this.parser.feed(this.decoder.decode(Buffer.concat(chunks), { stream: true }));
+      // Joined, they would make one string large enough to cost the garbage collector dearly.
+      for (const chunk of chunks) this.parser.feed(this.decoder.decode(chunk, { stream: true }));
       if (this.events > events) this.listener.onProgress();
     } catch (error) {
       this.abort(asFault(error));
